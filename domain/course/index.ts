@@ -1,0 +1,3 @@
+export { createCourse } from "./createCourse";
+export { getFormChapterId, selectsTags, selectsWord } from "./formScope";
+export type * from "./types";
