@@ -1,0 +1,1 @@
+export { Mascot } from "./Mascot";

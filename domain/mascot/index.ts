@@ -1,0 +1,12 @@
+export { ENTRY_GESTURES, TAP_GESTURES, type MascotGesture } from "./gestures";
+export {
+  getTapReaction,
+  MASCOT_POSES,
+  POSE_DEFINITIONS,
+  type Accessory,
+  type EyeShape,
+  type MascotPose,
+  type MouthShape,
+} from "./poses";
+export { computeRigFrame, type JointName, type RigFrame } from "./rig";
+export { selectVariantIndex } from "./variants";
