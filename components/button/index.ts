@@ -1,0 +1,4 @@
+export { Button } from "./Button";
+export { IconButton } from "./IconButton";
+export { RaisedPressable } from "./RaisedPressable";
+export { TextButton } from "./TextButton";

@@ -1,0 +1,2 @@
+export { GroupedList } from "./GroupedList";
+export { ListRow } from "./ListRow";

@@ -1,0 +1,3 @@
+export { Icon } from "./Icon";
+export type { IconName } from "./iconPaths";
+export { RewardIcon, type RewardIconName } from "./RewardIcon";

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useTheme } from "@/hooks/useTheme";
+
+type ScreenProps = {
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when `children` holds its own list; the caller then applies margins and the bottom inset. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { backgroundColor: colors.background, paddingTop: top }]}
+    >
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.screen, contentStyle]}>{children}</View>
+      )}
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.md,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});

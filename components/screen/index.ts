@@ -1,0 +1,3 @@
+export { BackHeader } from "./BackHeader";
+export { Screen } from "./Screen";
+export { SessionHeader } from "./SessionHeader";

@@ -1,0 +1,3 @@
+export { RichText } from "./RichText";
+export { Span } from "./Span";
+export { Text } from "./Text";

@@ -1,0 +1,2 @@
+export { Tile, type TileState } from "./Tile";
+export { TileGroup } from "./TileGroup";
