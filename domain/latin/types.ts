@@ -127,6 +127,8 @@ export type Form = {
   /** `stem + ending` is the taught spelling. Either can be empty. */
   readonly stem: string;
   readonly ending: string;
+  /** Set when the taught spelling deviates from the lexeme's inflection class (deābus, dīc, fit). */
+  readonly isIrregular?: boolean;
 };
 
 /** Class ids are part of stored card ids and must never change. */

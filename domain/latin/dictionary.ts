@@ -1,0 +1,22 @@
+import { isPluralOnly } from "./classification";
+import { findForm, getParadigm } from "./inflection";
+import { isNoun } from "./lexeme";
+import type { Lexeme, NounGender } from "./types";
+
+const GENDER_ABBREVIATIONS: Readonly<Record<NounGender, string>> = {
+  masculine: "m.",
+  feminine: "f.",
+  neuter: "n.",
+  common: "m./f.",
+};
+
+/** Formats "amīcus, amīcī m.", "amāre, amō, amāvī, amātum" or, for alternative spellings, "ā / ab". */
+export function formatDictionaryEntry(lexeme: Lexeme): string {
+  const hasAlternatives =
+    getParadigm(lexeme).inflectionClass === "uninflected" && !findForm(lexeme, ["comparative"]);
+  const parts = lexeme.principalParts
+    .map((part) => (part === "-" ? "–" : part))
+    .join(hasAlternatives ? " / " : ", ");
+  if (!isNoun(lexeme) || !lexeme.gender) return parts;
+  return `${parts} ${GENDER_ABBREVIATIONS[lexeme.gender]}${isPluralOnly(lexeme) ? " pl." : ""}`;
+}

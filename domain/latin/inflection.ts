@@ -1,0 +1,99 @@
+import { createAdjectiveParadigm } from "./adjectives/paradigm";
+import { memoize } from "./memoize";
+import { createNounParadigm } from "./nouns/paradigm";
+import {
+  createUninflectedParadigm,
+  generateForms,
+  matchesQuery,
+  parseOverrides,
+  type Paradigm,
+} from "./paradigm";
+import { findPronounParadigm } from "./pronouns";
+import { getCommonPrefix } from "./spelling";
+import type { Form, FormTable, Lexeme, Tag } from "./types";
+import { createVerbParadigm } from "./verbs/paradigm";
+
+/** A verb has over 300 forms, so only the most recently inflected words are kept. */
+const FORM_CACHE_SIZE = 256;
+
+const formCache = new Map<Lexeme, readonly Form[]>();
+
+function createListedParadigm(forms: FormTable): Paradigm {
+  const entries = parseOverrides(forms).filter(({ spellings }) => spellings.length > 0);
+  if (entries.length === 0) throw new Error("forms must list at least one spelling");
+  const stem = entries.map(({ spellings }) => spellings[0]).reduce(getCommonPrefix);
+  return { inflectionClass: "irregular", stem, blocks: [], overrides: entries };
+}
+
+function createAdverbParadigm(parts: readonly string[]): Paradigm {
+  const [positive, comparative, superlative] = parts;
+  const hasDegrees =
+    parts.length === 3 && /[uūi]s$/.test(comparative) && /m(ē|um)$/.test(superlative);
+  if (!hasDegrees) return createUninflectedParadigm(parts);
+  const overrides = parseOverrides({
+    "": [positive],
+    comparative: [comparative],
+    superlative: [superlative],
+  });
+  return { ...createUninflectedParadigm([positive]), overrides };
+}
+
+function createParadigm(lexeme: Lexeme): Paradigm {
+  const parts = lexeme.principalParts;
+  if (parts.length === 0 || parts.includes("")) throw new Error("a principal part is missing");
+  if (lexeme.forms) return createListedParadigm(lexeme.forms);
+  switch (lexeme.pos) {
+    case "noun":
+    case "properNoun":
+      return createNounParadigm(lexeme);
+    case "verb":
+      return createVerbParadigm(lexeme);
+    case "adjective":
+    case "pronoun":
+    case "numeral":
+      return findPronounParadigm(lexeme) ?? createAdjectiveParadigm(lexeme);
+    case "adverb":
+      return createAdverbParadigm(parts);
+    default:
+      return createUninflectedParadigm(parts);
+  }
+}
+
+/** Throws an error that names the word if its description is inconsistent. */
+export const getParadigm = memoize((lexeme: Lexeme): Paradigm => {
+  try {
+    const paradigm = createParadigm(lexeme);
+    return { ...paradigm, overrides: [...paradigm.overrides, ...parseOverrides(lexeme.overrides)] };
+  } catch (cause) {
+    const reason = cause instanceof Error ? cause.message : String(cause);
+    const parts = lexeme.principalParts.join(", ");
+    throw new Error(`Cannot inflect ${lexeme.pos} "${lexeme.id}" [${parts}]: ${reason}`, { cause });
+  }
+});
+
+/** Returns every form of `lexeme`. */
+export function inflectLexeme(lexeme: Lexeme): readonly Form[] {
+  const cachedForms = formCache.get(lexeme);
+  if (cachedForms) return cachedForms;
+  const forms = generateForms(getParadigm(lexeme), lexeme.principalParts[0]);
+  if (formCache.size >= FORM_CACHE_SIZE) {
+    const [oldestLexeme] = formCache.keys();
+    formCache.delete(oldestLexeme);
+  }
+  formCache.set(lexeme, forms);
+  return forms;
+}
+
+/**
+ * Returns the forms that have all of `tags`, without generating the others. Comparatives,
+ * superlatives and derived adverbs match only if `tags` asks for them.
+ */
+export function findForms(lexeme: Lexeme, tags: readonly Tag[]): Form[] {
+  const forms = generateForms(getParadigm(lexeme), lexeme.principalParts[0], tags);
+  return forms.filter((form) => matchesQuery(form, tags));
+}
+
+/** Returns the first result of `findForms`: the masculine, if `tags` has no gender. */
+export function findForm(lexeme: Lexeme, tags: readonly Tag[]): Form | undefined {
+  return findForms(lexeme, tags)[0];
+}

@@ -1,0 +1,108 @@
+import type { Conjugation } from "./presentSystem";
+
+// The present indicative passive omits the variant -re, which would equal the active infinitive.
+export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
+  {
+    inflectionClass: "verb-1",
+    deponentClass: "verb-1-deponent",
+    regularStemSuffixes: { perfect: "āv", supine: "āt" },
+    imperfectSign: "ābā",
+    future: { type: "ō", prefix: "āb" },
+    subjunctiveSign: "ē",
+    imperfectSubjunctiveSign: "ārē",
+    active: {
+      infinitive: "āre",
+      present: "ō ās at | āmus ātis ant",
+      imperative: "_ ā | _ āte",
+      futureImperative: "_ ātō ātō | _ ātōte antō",
+    },
+    passive: {
+      infinitive: "ārī",
+      present: "or āris ātur | āmur āminī antur",
+      imperative: "_ āre | _ āminī",
+    },
+    participle: ["āns", "ant"],
+  },
+  {
+    inflectionClass: "verb-2",
+    deponentClass: "verb-2-deponent",
+    regularStemSuffixes: { perfect: "u", supine: "it" },
+    imperfectSign: "ēbā",
+    future: { type: "ō", prefix: "ēb" },
+    subjunctiveSign: "eā",
+    imperfectSubjunctiveSign: "ērē",
+    active: {
+      infinitive: "ēre",
+      present: "eō ēs et | ēmus ētis ent",
+      imperative: "_ ē | _ ēte",
+      futureImperative: "_ ētō ētō | _ ētōte entō",
+    },
+    passive: {
+      infinitive: "ērī",
+      present: "eor ēris ētur | ēmur ēminī entur",
+      imperative: "_ ēre | _ ēminī",
+    },
+    participle: ["ēns", "ent"],
+  },
+  {
+    inflectionClass: "verb-3",
+    deponentClass: "verb-3-deponent",
+    imperfectSign: "ēbā",
+    future: { type: "am", prefix: "" },
+    subjunctiveSign: "ā",
+    imperfectSubjunctiveSign: "erē",
+    active: {
+      infinitive: "ere",
+      present: "ō is it | imus itis unt",
+      imperative: "_ e | _ ite",
+      futureImperative: "_ itō itō | _ itōte untō",
+    },
+    passive: {
+      infinitive: "ī",
+      present: "or eris itur | imur iminī untur",
+      imperative: "_ ere | _ iminī",
+    },
+    participle: ["ēns", "ent"],
+  },
+  {
+    inflectionClass: "verb-3-io",
+    deponentClass: "verb-3-io-deponent",
+    imperfectSign: "iēbā",
+    future: { type: "am", prefix: "i" },
+    subjunctiveSign: "iā",
+    imperfectSubjunctiveSign: "erē",
+    active: {
+      infinitive: "ere",
+      present: "iō is it | imus itis iunt",
+      imperative: "_ e | _ ite",
+      futureImperative: "_ itō itō | _ itōte iuntō",
+    },
+    passive: {
+      infinitive: "ī",
+      present: "ior eris itur | imur iminī iuntur",
+      imperative: "_ ere | _ iminī",
+    },
+    participle: ["iēns", "ient"],
+  },
+  {
+    inflectionClass: "verb-4",
+    deponentClass: "verb-4-deponent",
+    regularStemSuffixes: { perfect: "īv", supine: "īt" },
+    imperfectSign: "iēbā",
+    future: { type: "am", prefix: "i" },
+    subjunctiveSign: "iā",
+    imperfectSubjunctiveSign: "īrē",
+    active: {
+      infinitive: "īre",
+      present: "iō īs it | īmus ītis iunt",
+      imperative: "_ ī | _ īte",
+      futureImperative: "_ ītō ītō | _ ītōte iuntō",
+    },
+    passive: {
+      infinitive: "īrī",
+      present: "ior īris ītur | īmur īminī iuntur",
+      imperative: "_ īre | _ īminī",
+    },
+    participle: ["iēns", "ient"],
+  },
+];
