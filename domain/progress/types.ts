@@ -1,3 +1,5 @@
+import type { ExerciseSet, Language } from "@/domain/course";
+
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
@@ -13,7 +15,6 @@ export type WriteContext = Readonly<{ now: Timestamp; writeId: string }>;
 export type WriteStamp = Readonly<{ updatedAt: Timestamp; writeId: string }>;
 
 export type DailyGoalXp = 10 | 20 | 30;
-export type Language = "de" | "en";
 
 /** `traditional` is Nom-Gen-Dat-Acc-Abl, `british` is Nom-Acc-Gen-Dat-Abl. */
 export type CaseOrder = "traditional" | "british";
@@ -135,7 +136,7 @@ export type ProgressChanges = SyncedChanges & Readonly<{ answers: readonly Recen
 /** Review cards keyed by id. */
 export type CardGroup = Readonly<Record<string, ReviewCard>>;
 
-/** Immutable. A merge keeps the identity of every part that it does not change. */
+/** Immutable. A merge keeps the identity of every part for which it has no records. */
 export type LearnerProgress = Readonly<{
   settings: Settings;
   /** Keyed by the `chapterId` that a card had when first merged. Read through `findCard`. */
@@ -150,7 +151,7 @@ export type LearnerProgress = Readonly<{
 }>;
 
 /** The part of an exercise set that mastery depends on. */
-export type SetOutline = Readonly<{ targetIds: readonly string[] }>;
+export type SetOutline = Pick<ExerciseSet, "wordIds" | "formItemIds" | "sentenceIds">;
 
 /** The part of a course index entry that mastery and unlocking depend on. */
 export type ChapterOutline = Readonly<{ id: number; isBoss: boolean; sets: readonly SetOutline[] }>;
