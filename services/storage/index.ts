@@ -1,0 +1,4 @@
+export { StorageReadError, type StorageReadFailure, StorageWriteError } from "./errors";
+export type { KeyValueStore } from "./keyValueStore";
+export { ProgressRepository, type SyncBatch } from "./progressRepository";
+export type { SyncAccount } from "./shardFormat";
