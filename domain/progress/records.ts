@@ -51,9 +51,11 @@ export function listCards(progress: LearnerProgress): ReviewCard[] {
   return Object.values(progress.cardsByChapter).flatMap((group) => Object.values(group));
 }
 
-/** Returns a new array in no particular order. */
-export function listLogs(progress: Pick<LearnerProgress, "logsByMonth">): SessionLog[] {
-  return Object.values(progress.logsByMonth).flat();
+/** Returns the logs by ascending month, and in merge order within a month. */
+export function listLogs({ logsByMonth }: Pick<LearnerProgress, "logsByMonth">): SessionLog[] {
+  return Object.keys(logsByMonth)
+    .sort()
+    .flatMap((month) => logsByMonth[month]);
 }
 
 export function listEditedSettings(progress: LearnerProgress): SettingRecord[] {
