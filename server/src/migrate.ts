@@ -1,0 +1,4 @@
+import { parseDatabaseUrl } from "./config.ts";
+import { migrateDatabase } from "./database/connection.ts";
+
+await migrateDatabase(parseDatabaseUrl(process.env));
