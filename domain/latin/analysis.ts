@@ -25,7 +25,9 @@ function findAnalyses(word: string, lexeme: Lexeme, options: AnalysisOptions): A
   const analyses: Analysis[] = [];
   inflectLexeme(lexeme).forEach((form) => {
     const spelling = form.spellings.find(isMatch);
-    if (spelling) analyses.push({ lexemeId: lexeme.id, form, spelling });
+    if (spelling) {
+      analyses.push({ lexemeId: lexeme.id, form, spelling });
+    }
   });
   return analyses;
 }
@@ -47,7 +49,9 @@ export function analyzeForm(
   options: AnalysisOptions = {}
 ): Analysis[] {
   const word = normalizeInput(text);
-  if (word.length > MAX_FORM_LENGTH) return [];
+  if (word.length > MAX_FORM_LENGTH) {
+    return [];
+  }
   const analyzeWord = (candidate: string): Analysis[] =>
     findLexemeIds(candidate, index).flatMap((id) => {
       const lexeme = getLexeme(id);
@@ -55,11 +59,15 @@ export function analyzeForm(
     });
 
   const analyses = analyzeWord(word);
-  if (analyses.length > 0) return analyses;
+  if (analyses.length > 0) {
+    return analyses;
+  }
   const enclitic = ENCLITICS.find((suffix) =>
     matchesWord(word.slice(-suffix.length), suffix, options)
   );
-  if (!enclitic || findLexemeIds(word, index).some((id) => !getLexeme(id))) return [];
+  if (!enclitic || findLexemeIds(word, index).some((id) => !getLexeme(id))) {
+    return [];
+  }
   return analyzeWord(word.slice(0, -enclitic.length)).map((analysis) => ({
     ...analysis,
     enclitic,

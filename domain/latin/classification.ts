@@ -62,7 +62,9 @@ export function isPluralOnly(lexeme: Lexeme): boolean {
 
 /** Drops the voice where it describes only the form and not the meaning. */
 export function getDisplayTags(lexeme: Lexeme, tags: readonly Tag[]): readonly Tag[] {
-  if (!isDeponent(lexeme) && !isSemiDeponent(lexeme)) return tags;
+  if (!isDeponent(lexeme) && !isSemiDeponent(lexeme)) {
+    return tags;
+  }
   return tags.filter((tag) => tag !== "active" && tag !== "passive");
 }
 
@@ -78,9 +80,12 @@ function hasUnpredictableStems(parts: readonly string[]): boolean {
 export function hasUnpredictableParts(lexeme: Lexeme): boolean {
   const parts = lexeme.principalParts;
   const { inflectionClass, stem } = getParadigm(lexeme);
-  if (lexeme.pos === "verb")
+  if (lexeme.pos === "verb") {
     return inflectionClass === "irregular" ? parts.length > 2 : hasUnpredictableStems(parts);
-  if (!isNoun(lexeme) && lexeme.pos !== "adjective") return false;
+  }
+  if (!isNoun(lexeme) && lexeme.pos !== "adjective") {
+    return false;
+  }
   return (
     parts.length > 1 &&
     parts[0] !== `${stem}is` &&

@@ -1,5 +1,5 @@
 import { isPluralOnly } from "./classification";
-import { findForm, getParadigm } from "./inflection";
+import { inflectLexeme } from "./inflection";
 import { isNoun } from "./lexeme";
 import type { Lexeme, NounGender } from "./types";
 
@@ -10,13 +10,14 @@ const GENDER_ABBREVIATIONS: Readonly<Record<NounGender, string>> = {
   common: "m./f.",
 };
 
-/** Formats "amīcus, amīcī m.", "amāre, amō, amāvī, amātum" or, for alternative spellings, "ā / ab". */
+/** Formats "amīcus, amīcī m.", "amāre, amō, amāvī, amātum" or the alternatives "ā / ab". */
 export function formatDictionaryEntry(lexeme: Lexeme): string {
-  const hasAlternatives =
-    getParadigm(lexeme).inflectionClass === "uninflected" && !findForm(lexeme, ["comparative"]);
+  const hasAlternatives = inflectLexeme(lexeme).length === 1;
   const parts = lexeme.principalParts
     .map((part) => (part === "-" ? "–" : part))
     .join(hasAlternatives ? " / " : ", ");
-  if (!isNoun(lexeme) || !lexeme.gender) return parts;
+  if (!isNoun(lexeme) || !lexeme.gender) {
+    return parts;
+  }
   return `${parts} ${GENDER_ABBREVIATIONS[lexeme.gender]}${isPluralOnly(lexeme) ? " pl." : ""}`;
 }

@@ -13,6 +13,6 @@ export { formatDictionaryEntry } from "./dictionary";
 export { findForm, findForms, inflectLexeme } from "./inflection";
 export { analyzeMalformation } from "./malformation";
 export { foldSpelling, matchesForm, matchesSpelling, normalizeLatin, stripMacra } from "./spelling";
-export { createStemIndex } from "./stemIndex";
+export { createStemIndex, findLexemeIds } from "./stemIndex";
 export { getTagKey, hasTags, parseTags } from "./tags";
 export * from "./types";

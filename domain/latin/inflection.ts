@@ -2,6 +2,7 @@ import { createAdjectiveParadigm } from "./adjectives/paradigm";
 import { memoize } from "./memoize";
 import { createNounParadigm } from "./nouns/paradigm";
 import {
+  createListedParadigm,
   createUninflectedParadigm,
   generateForms,
   matchesQuery,
@@ -9,39 +10,40 @@ import {
   type Paradigm,
 } from "./paradigm";
 import { findPronounParadigm } from "./pronouns";
-import { getCommonPrefix } from "./spelling";
-import type { Form, FormTable, Lexeme, Tag } from "./types";
+import type { Form, Lexeme, Tag } from "./types";
 import { createVerbParadigm } from "./verbs/paradigm";
 
 /** A verb has over 300 forms, so only the most recently inflected words are kept. */
 const FORM_CACHE_SIZE = 256;
 
+/** Hyphens, spaces and ellipses occur in -que, rēs pūblica and et … et. */
+const PART_PATTERN = /^[a-zāēīōūȳë .…-]+$/i;
+
 const formCache = new Map<Lexeme, readonly Form[]>();
 
-function createListedParadigm(forms: FormTable): Paradigm {
-  const entries = parseOverrides(forms).filter(({ spellings }) => spellings.length > 0);
-  if (entries.length === 0) throw new Error("forms must list at least one spelling");
-  const stem = entries.map(({ spellings }) => spellings[0]).reduce(getCommonPrefix);
-  return { inflectionClass: "irregular", stem, blocks: [], overrides: entries };
-}
-
+/** Three parts are the degrees (saepe, saepius, saepissimē) or alternative spellings. */
 function createAdverbParadigm(parts: readonly string[]): Paradigm {
   const [positive, comparative, superlative] = parts;
-  const hasDegrees =
-    parts.length === 3 && /[uūi]s$/.test(comparative) && /m(ē|um)$/.test(superlative);
-  if (!hasDegrees) return createUninflectedParadigm(parts);
-  const overrides = parseOverrides({
-    "": [positive],
-    comparative: [comparative],
-    superlative: [superlative],
-  });
-  return { ...createUninflectedParadigm([positive]), overrides };
+  if (parts.length !== 3 || !/([uūi]s|-)$/.test(comparative)) {
+    return createUninflectedParadigm(parts);
+  }
+  const degrees = parseOverrides({ comparative: [comparative], superlative: [superlative] });
+  const overrides = degrees.filter(({ spellings }) => spellings[0] !== "-");
+  return { ...createUninflectedParadigm([positive]), stem: positive, overrides };
 }
 
 function createParadigm(lexeme: Lexeme): Paradigm {
   const parts = lexeme.principalParts;
-  if (parts.length === 0 || parts.includes("")) throw new Error("a principal part is missing");
-  if (lexeme.forms) return createListedParadigm(lexeme.forms);
+  if (parts.length === 0) {
+    throw new Error("principalParts is empty");
+  }
+  const invalidPart = parts.find((part) => !PART_PATTERN.test(part));
+  if (invalidPart !== undefined) {
+    throw new Error(`part "${invalidPart}" must consist of letters with precomposed macra`);
+  }
+  if (lexeme.forms) {
+    return createListedParadigm(parseOverrides(lexeme.forms));
+  }
   switch (lexeme.pos) {
     case "noun":
     case "properNoun":
@@ -74,7 +76,9 @@ export const getParadigm = memoize((lexeme: Lexeme): Paradigm => {
 /** Returns every form of `lexeme`. */
 export function inflectLexeme(lexeme: Lexeme): readonly Form[] {
   const cachedForms = formCache.get(lexeme);
-  if (cachedForms) return cachedForms;
+  if (cachedForms) {
+    return cachedForms;
+  }
   const forms = generateForms(getParadigm(lexeme), lexeme.principalParts[0]);
   if (formCache.size >= FORM_CACHE_SIZE) {
     const [oldestLexeme] = formCache.keys();

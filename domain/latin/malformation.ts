@@ -25,7 +25,9 @@ const DECLENSION_TABLES: Readonly<Partial<Record<RegularInflectionClass, Table>>
 };
 
 function getClassPrefix(lexeme: Lexeme): string {
-  if (lexeme.pos === "verb") return "verb-";
+  if (lexeme.pos === "verb") {
+    return "verb-";
+  }
   return isNoun(lexeme) ? "noun-" : "adjective-";
 }
 
@@ -41,7 +43,9 @@ function getClassTables(inflectionClass: RegularInflectionClass): Table[] {
 function findClassEnding(inflectionClass: RegularInflectionClass, key: string): string | undefined {
   for (const table of getClassTables(inflectionClass)) {
     const cell = table.find((candidate) => candidate.key === key);
-    if (cell) return cell.isLemma ? undefined : cell.ending;
+    if (cell) {
+      return cell.isLemma ? undefined : cell.ending;
+    }
   }
   return undefined;
 }
@@ -63,12 +67,16 @@ function findForeignEnding(
   const stem = [expectedForm.stem, paradigm.stem]
     .map(foldLetters)
     .find((candidate) => candidate !== "" && word.startsWith(candidate));
-  if (!stem) return undefined;
+  if (!stem) {
+    return undefined;
+  }
   const typedEnding = word.slice(stem.length);
   const ownClass = paradigm.inflectionClass.replace("-deponent", "");
   const classPrefix = getClassPrefix(lexeme);
   for (const inflectionClass of REGULAR_INFLECTION_CLASSES) {
-    if (!inflectionClass.startsWith(classPrefix) || inflectionClass === ownClass) continue;
+    if (!inflectionClass.startsWith(classPrefix) || inflectionClass === ownClass) {
+      continue;
+    }
     const ending = findClassEnding(inflectionClass, expectedForm.key);
     if (ending && getEndingSpellings(ending, lexeme).includes(typedEnding)) {
       return { kind: "foreignEnding", inflectionClass, ending };
@@ -101,7 +109,9 @@ function getMistakenStems(lexeme: Lexeme): string[] {
 
 function findWrongStem(word: string, lexeme: Lexeme, expectedForm: Form): Malformation | undefined {
   const ending = foldLetters(expectedForm.ending);
-  if (ending === "" || !word.endsWith(ending)) return undefined;
+  if (ending === "" || !word.endsWith(ending)) {
+    return undefined;
+  }
   const typedStem = word.slice(0, -ending.length);
   const stem = getMistakenStems(lexeme).find((candidate) => foldLetters(candidate) === typedStem);
   return stem ? { kind: "wrongStem", stem } : undefined;
@@ -117,6 +127,8 @@ export function analyzeMalformation(
   expectedForm: Form
 ): Malformation | undefined {
   const word = foldLetters(normalizeInput(text));
-  if (expectedForm.spellings.some((spelling) => foldLetters(spelling) === word)) return undefined;
+  if (expectedForm.spellings.some((spelling) => foldLetters(spelling) === word)) {
+    return undefined;
+  }
   return findForeignEnding(word, lexeme, expectedForm) ?? findWrongStem(word, lexeme, expectedForm);
 }

@@ -5,7 +5,9 @@ export function memoize<Key extends object, Value extends object>(
   const cache = new WeakMap<Key, Value>();
   return (key) => {
     const cached = cache.get(key);
-    if (cached) return cached;
+    if (cached) {
+      return cached;
+    }
     const value = compute(key);
     cache.set(key, value);
     return value;

@@ -1,3 +1,4 @@
+import { getCommonPrefix } from "./spelling";
 import type { Cell, Table } from "./table";
 import { hasTags, parseTags } from "./tags";
 import type { Form, FormTable, RegularInflectionClass, Tag } from "./types";
@@ -42,13 +43,32 @@ export function createIrregularParadigm(table: Table, stem = ""): Paradigm {
   return { inflectionClass: "irregular", stem, blocks: [{ stem, table }], overrides: [] };
 }
 
+/** Takes the common prefix of the taught spellings as the stem; without one, no form has an ending. */
+export function createListedParadigm(entries: readonly Override[]): Paradigm {
+  const forms = entries.filter(({ spellings }) => spellings.length > 0);
+  if (forms.length === 0) {
+    throw new Error("forms must list at least one spelling");
+  }
+  const stem = forms.map(({ spellings }) => spellings[0]).reduce(getCommonPrefix);
+  return createIrregularParadigm(
+    forms.map(({ tags, spellings }) => {
+      const [taught] = spellings;
+      const stemExtension = stem === "" || taught.includes(" ") ? taught : stem;
+      const ending = taught.slice(stemExtension.length);
+      return {
+        tags,
+        key: tags.join("-"),
+        suffixes: spellings,
+        stemExtension,
+        ending,
+        isLemma: false,
+      };
+    })
+  );
+}
+
 export function createUninflectedParadigm(spellings: readonly string[]): Paradigm {
-  return {
-    inflectionClass: "uninflected",
-    stem: spellings[0],
-    blocks: [],
-    overrides: [{ tags: [], spellings }],
-  };
+  return { ...createListedParadigm([{ tags: [], spellings }]), inflectionClass: "uninflected" };
 }
 
 /** A spelling that does not start with `regularStem` has no separable ending. */
@@ -72,11 +92,17 @@ function createForm({ stem, contraction, isIrregular }: Block, cell: Cell): Form
 }
 
 function applyOverride(forms: Form[], { tags, spellings }: Override, stem: string): Form[] {
-  if (spellings.length === 0) return forms.filter((form) => !hasTags(form, tags));
+  if (spellings.length === 0) {
+    return forms.filter((form) => !hasTags(form, tags));
+  }
   const targets = forms.filter((form) => matchesQuery(form, tags));
-  if (targets.length === 0) return [...forms, createListedForm(tags, spellings, stem)];
+  if (targets.length === 0) {
+    return [...forms, createListedForm(tags, spellings, stem)];
+  }
   return forms.map((form) => {
-    if (!targets.includes(form)) return form;
+    if (!targets.includes(form)) {
+      return form;
+    }
     const isIrregular = spellings[0] !== form.spellings[0] || form.isIrregular;
     return createListedForm(form.tags, spellings, form.stem, isIrregular);
   });
@@ -102,12 +128,16 @@ export function generateForms(
   let forms: Form[] = [];
   for (const block of paradigm.blocks) {
     block.table.forEach((cell) => {
-      if (isFiltered && !hasTags(cell, tags)) return;
+      if (isFiltered && !hasTags(cell, tags)) {
+        return;
+      }
       forms.push(
         cell.isLemma ? createListedForm(cell.tags, [lemma], block.stem) : createForm(block, cell)
       );
     });
   }
-  for (const override of paradigm.overrides) forms = applyOverride(forms, override, paradigm.stem);
+  for (const override of paradigm.overrides) {
+    forms = applyOverride(forms, override, paradigm.stem);
+  }
   return isFiltered ? forms.filter((form) => hasTags(form, tags)) : forms;
 }

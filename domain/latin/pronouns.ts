@@ -68,7 +68,7 @@ const TRES_ROWS = {
 
 const PLURES_ROWS = { ...PLUS_ROWS, neuter: "| plūr-a plūr-ium plūr-ibus plūr-a plūr-ibus" };
 
-/** The compounds of quī and quis differ only in their nominatives; `feminine` is also neuter plural. */
+/** Takes the nominatives singular. `feminine` is also the neuter plural. */
 function createQuiRows(masculine: string, feminine: string, neuter: string): TaggedRows {
   return {
     masculine: `${masculine} cu-ius cu-i qu-em qu-ō | qu-ī qu-ōrum qu-ibus qu-ōs qu-ibus`,
@@ -152,26 +152,35 @@ const GENDER_ROW_FACTORIES: ReadonlyMap<string, () => TaggedRows> = new Map<
 /** Makes a variant the taught spelling if only it is a principal part (quidquam, quiddam). */
 function preferCitedSpelling(cell: Cell, parts: readonly string[]): Cell {
   const cited = cell.suffixes.find((spelling) => parts.includes(spelling));
-  if (!cited || !hasTags(cell, ["singular", "neuter"])) return cell;
+  if (!cited || !hasTags(cell, ["singular", "neuter"])) {
+    return cell;
+  }
   const suffixes = [cited, ...cell.suffixes.filter((spelling) => spelling !== cited)];
   return { ...cell, suffixes, ending: cited.slice(cell.stemExtension.length) };
 }
 
 function addCumVariant(cell: Cell): Cell {
-  if (!cell.tags.includes("ablative")) return cell;
+  if (!cell.tags.includes("ablative")) {
+    return cell;
+  }
   return { ...cell, suffixes: [...cell.suffixes, `${cell.suffixes[0]}cum`] };
 }
 
 function findTable(parts: readonly string[]): Table | undefined {
   const [lemma] = parts;
-  if (lemma === "mīlle")
+  if (lemma === "mīlle") {
     return [...createTaggedTable({ "": "mīlle-" }), ...createCaseTable(MILIA_ROW)];
+  }
   const row = GENDERLESS_ROWS.get(lemma);
-  if (row) return createCaseTable(row);
+  if (row) {
+    return createCaseTable(row);
+  }
 
   const createRows =
     GENDER_ROW_FACTORIES.get(parts.slice(0, 2).join(", ")) ?? GENDER_ROW_FACTORIES.get(lemma);
-  if (!createRows) return undefined;
+  if (!createRows) {
+    return undefined;
+  }
   const table = createGenderTable(createRows()).map((cell) => preferCitedSpelling(cell, parts));
   return lemma === "quī" || lemma === "quis" ? table.map(addCumVariant) : table;
 }

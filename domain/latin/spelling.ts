@@ -32,11 +32,17 @@ export function foldSpelling(text: string): string {
 
 /** Compares lower-case strings without macra. `input` may have j for i and u for v. */
 export function matchesLetters(input: string, expected: string): boolean {
-  if (input.length !== expected.length) return false;
+  if (input.length !== expected.length) {
+    return false;
+  }
   for (let index = 0; index < input.length; index += 1) {
-    if (input[index] === expected[index]) continue;
+    if (input[index] === expected[index]) {
+      continue;
+    }
     const substitution = input[index] + expected[index];
-    if (substitution !== "ji" && substitution !== "uv") return false;
+    if (substitution !== "ji" && substitution !== "uv") {
+      return false;
+    }
   }
   return true;
 }
@@ -64,6 +70,8 @@ export function matchesForm(input: string, form: Form): boolean {
 
 export function getCommonPrefix(first: string, second: string): string {
   let length = 0;
-  while (length < first.length && first[length] === second[length]) length += 1;
+  while (length < first.length && first[length] === second[length]) {
+    length += 1;
+  }
   return first.slice(0, length);
 }

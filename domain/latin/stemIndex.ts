@@ -41,10 +41,14 @@ export function findLexemeIds(word: string, index: StemIndex): string[] {
   const ids = new Set<string>();
   for (let stemLength = key.length; stemLength > 0; stemLength -= 1) {
     const stem = key.slice(0, stemLength);
-    if (!Object.hasOwn(index.stems, stem)) continue;
+    if (!Object.hasOwn(index.stems, stem)) {
+      continue;
+    }
     const ending = `|${key.slice(stemLength)}|`;
     for (const [id, setIndex] of Object.entries(index.stems[stem])) {
-      if (index.endingSets[setIndex].includes(ending)) ids.add(id);
+      if (index.endingSets[setIndex].includes(ending)) {
+        ids.add(id);
+      }
     }
   }
   return [...ids];

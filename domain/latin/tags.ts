@@ -9,7 +9,9 @@ export function parseTags(text: string): Tag[] {
   const names = text.split(/[\s-]+/).filter((name) => name !== "");
   const tags = sortTags(names);
   const unknownName = names.find((name) => !tags.some((tag) => tag === name));
-  if (unknownName !== undefined) throw new Error(`Unknown tag "${unknownName}" in "${text}"`);
+  if (unknownName !== undefined) {
+    throw new Error(`Unknown tag "${unknownName}" in "${text}"`);
+  }
   return tags;
 }
 
@@ -21,7 +23,9 @@ export function getTagKey(tags: readonly Tag[]): string {
 export function hasTags(form: { readonly tags: readonly Tag[] }, tags: readonly Tag[]): boolean {
   // Innermost loop of every lookup: without a JIT, a callback or iterator triples its cost.
   for (let index = 0; index < tags.length; index += 1) {
-    if (!form.tags.includes(tags[index])) return false;
+    if (!form.tags.includes(tags[index])) {
+      return false;
+    }
   }
   return true;
 }

@@ -103,7 +103,7 @@ export type FormTable = Readonly<Record<string, readonly string[]>>;
 export type Lexeme = {
   readonly id: string;
   readonly pos: PartOfSpeech;
-  /** Written in full, in NFC with macra. The first is the lemma; "-" is a missing part of a verb. */
+  /** Written in full, in NFC with macra. The first is the lemma; "-" is a missing part. */
   readonly principalParts: readonly string[];
   /** Required for nouns and proper nouns. */
   readonly gender?: NounGender;

@@ -33,8 +33,12 @@ const ENT_STEM_PATTERN = /(ficus|[ei]volus|edicus)$/;
 
 function isGradable(lexeme: Lexeme, { inflectionClass, isPluralOnly }: Declension): boolean {
   const [lemma] = lexeme.principalParts;
-  if (lexeme.pos !== "adjective" || hasFlag(lexeme, "noComparison")) return false;
-  if (isPluralOnly) return lemma === "multī" || lemma === "paucī";
+  if (lexeme.pos !== "adjective" || hasFlag(lexeme, "noComparison")) {
+    return false;
+  }
+  if (isPluralOnly) {
+    return lemma === "multī" || lemma === "paucī";
+  }
   return (
     inflectionClass !== "adjective-pronominal" &&
     inflectionClass !== "adjective-comparative" &&
@@ -44,15 +48,22 @@ function isGradable(lexeme: Lexeme, { inflectionClass, isPluralOnly }: Declensio
 }
 
 function createAdverbBlock(lemma: string, { inflectionClass, stem }: Declension): Block {
-  if (ADVERBS_IN_O.has(lemma)) return { stem, table: ADVERB_IN_O_TABLE, isIrregular: true };
-  if (inflectionClass.startsWith("adjective-1-2"))
+  if (ADVERBS_IN_O.has(lemma)) {
+    return { stem, table: ADVERB_IN_O_TABLE, isIrregular: true };
+  }
+  if (inflectionClass.startsWith("adjective-1-2")) {
     return { stem, table: ADVERB_TABLES.firstSecond };
+  }
   return { stem, table: /[nr]t$/.test(stem) ? ADVERB_TABLES.thirdAfterT : ADVERB_TABLES.third };
 }
 
 function createComparativeBlock(lemma: string, stem: string): Block {
-  if (stem === "mult") return { stem: "", table: PLUS_TABLE, isIrregular: true };
-  if (lemma === "parvus") return { stem: "min", table: MINOR_TABLE, isIrregular: true };
+  if (stem === "mult") {
+    return { stem: "", table: PLUS_TABLE, isIrregular: true };
+  }
+  if (lemma === "parvus") {
+    return { stem: "min", table: MINOR_TABLE, isIrregular: true };
+  }
   const table = COMPARATIVE_TABLE;
   const irregularStem = ENT_STEM_PATTERN.test(lemma)
     ? `${stem}ent`
@@ -65,8 +76,12 @@ function createSuperlativeBlock(lemma: string, stem: string): Block {
   const irregularStem = ENT_STEM_PATTERN.test(lemma)
     ? `${stem}entissim`
     : IRREGULAR_DEGREE_STEMS.get(lemma)?.superlative;
-  if (irregularStem) return { stem: irregularStem, table, isIrregular: true };
-  if (lemma.endsWith("er")) return { stem: `${lemma}rim`, table };
+  if (irregularStem) {
+    return { stem: irregularStem, table, isIrregular: true };
+  }
+  if (lemma.endsWith("er")) {
+    return { stem: `${lemma}rim`, table };
+  }
   return { stem: stem + (SUPERLATIVES_IN_LIMUS.has(lemma) ? "lim" : "issim"), table };
 }
 
@@ -78,12 +93,19 @@ function hasSuperlative(lemma: string): boolean {
 
 /** Returns the derived adverb, the comparative and the superlative, as far as the word has them. */
 export function createComparisonBlocks(lexeme: Lexeme, declension: Declension): Block[] {
-  if (!isGradable(lexeme, declension)) return [];
+  if (!isGradable(lexeme, declension)) {
+    return [];
+  }
   const [lemma] = lexeme.principalParts;
   const blocks = [createAdverbBlock(lemma, declension)];
-  if (PERIPHRASTIC_PATTERN.test(lemma)) return blocks;
-  if (!ADJECTIVES_WITHOUT_COMPARATIVE.has(lemma))
+  if (PERIPHRASTIC_PATTERN.test(lemma)) {
+    return blocks;
+  }
+  if (!ADJECTIVES_WITHOUT_COMPARATIVE.has(lemma)) {
     blocks.push(createComparativeBlock(lemma, declension.stem));
-  if (hasSuperlative(lemma)) blocks.push(createSuperlativeBlock(lemma, declension.stem));
+  }
+  if (hasSuperlative(lemma)) {
+    blocks.push(createSuperlativeBlock(lemma, declension.stem));
+  }
   return blocks;
 }

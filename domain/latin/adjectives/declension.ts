@@ -31,6 +31,7 @@ const PATTERNS: readonly Pattern[] = [
   { endings: ["r", "ra", "rum"], inflectionClass: "adjective-1-2-er", stemExtension: "r" },
   { endings: ["er", "ra", "rum"], inflectionClass: "adjective-1-2-er", stemExtension: "r" },
   { endings: ["is", "e"], inflectionClass: "adjective-3" },
+  { endings: ["is", "is", "e"], inflectionClass: "adjective-3" },
   { endings: ["r", "ris", "re"], inflectionClass: "adjective-3", stemExtension: "r" },
   { endings: ["er", "ris", "re"], inflectionClass: "adjective-3", stemExtension: "r" },
   { endings: ["ēs", "ia"], inflectionClass: "adjective-3", isPluralOnly: true },
@@ -45,7 +46,9 @@ function inferOneEndingDeclension(lexeme: Lexeme): Declension {
     genitive.endsWith("is") &&
     genitive !== lemma &&
     stripMacra(genitive).startsWith(stripMacra(lemma).slice(0, 2));
-  if (!isCitedWithGenitive) throw new Error("the parts fit no adjective declension");
+  if (!isCitedWithGenitive) {
+    throw new Error("the parts fit no adjective declension");
+  }
 
   const stem = genitive.slice(0, -2);
   if (
@@ -64,7 +67,9 @@ export function inferDeclension(lexeme: Lexeme): Declension {
   const parts = lexeme.principalParts;
   for (const pattern of PATTERNS) {
     const stem = parts.length === pattern.endings.length && findStem(parts, pattern.endings);
-    if (!stem) continue;
+    if (!stem) {
+      continue;
+    }
     const inflectionClass = PRONOMINAL_ADJECTIVES.has(parts[0])
       ? "adjective-pronominal"
       : pattern.inflectionClass;

@@ -85,6 +85,7 @@ export const IRREGULAR_FORMS: ReadonlyMap<string, FormTable> = new Map<string, F
   ["manifestus", { adverb: ["manifestō", "manifestē"] }],
   ["multus", { adverb: ["multum"] }],
   ["parvus", { adverb: ["parum", "paulum"] }],
+  ["supplex", { adverb: ["suppliciter"] }],
   ["trīstis", { adverb: ["trīste"] }],
   ["validus", { adverb: ["validē", "valdē"] }],
   ["violentus", { adverb: ["violenter"] }],

@@ -4,6 +4,7 @@ import {
   createUninflectedParadigm,
   parseOverrides,
   removeForms,
+  type Block,
   type Override,
   type Paradigm,
 } from "../paradigm";
@@ -36,6 +37,12 @@ function getPositiveTable(lemma: string, { inflectionClass, table }: Declension)
   return table;
 }
 
+/** dīves also has every form on the contracted stem dīt-. */
+function addContractedStem(block: Block): Block {
+  const suffixes = new Map(block.table.map((cell) => [cell.key, cell.suffixes]));
+  return { ...block, contraction: { stem: block.stem.replace("dīvit", "dīt"), suffixes } };
+}
+
 /** Declines the adjective before an invariable particle: uterque, plērīque, quantuscumque. */
 function createParticleParadigm(lexeme: Lexeme, particle: string): Paradigm {
   const principalParts = lexeme.principalParts.map((part) => part.slice(0, -particle.length));
@@ -55,22 +62,34 @@ function createParticleParadigm(lexeme: Lexeme, particle: string): Paradigm {
 /** Also declines the numerals and pronouns that follow an adjective declension. */
 export function createAdjectiveParadigm(lexeme: Lexeme): Paradigm {
   const parts = lexeme.principalParts;
-  if (parts.length === 1) return createUninflectedParadigm(parts);
+  if (parts.length === 1) {
+    return createUninflectedParadigm(parts);
+  }
   const particle = PARTICLES.find((candidate) => parts.every((part) => part.endsWith(candidate)));
-  if (particle) return createParticleParadigm(lexeme, particle);
+  if (particle) {
+    return createParticleParadigm(lexeme, particle);
+  }
 
   const [lemma] = parts;
   const declension = inferDeclension(lexeme);
   const { inflectionClass, stem, isPluralOnly } = declension;
-  const overrides = getExceptionOverrides(lemma, stem);
-  if (isPluralOnly) overrides.push(removeForms("singular"));
-  if (isPluralOnly || hasFlag(lexeme, "noAdverb")) overrides.push(removeForms("adverb"));
-  if (ADJECTIVES_WITHOUT_VOCATIVE.has(lemma)) overrides.push(removeForms("vocative"));
+  const overrides = inflectionClass === "adjective-3-consonant" ? [removeForms("adverb")] : [];
+  overrides.push(...getExceptionOverrides(lemma, stem));
+  if (isPluralOnly) {
+    overrides.push(removeForms("singular"));
+  }
+  if (isPluralOnly || hasFlag(lexeme, "noAdverb")) {
+    overrides.push(removeForms("adverb"));
+  }
+  if (ADJECTIVES_WITHOUT_VOCATIVE.has(lemma)) {
+    overrides.push(removeForms("vocative"));
+  }
   const positive = { stem, table: getPositiveTable(lemma, declension) };
+  const blocks = [positive, ...createComparisonBlocks(lexeme, declension)];
   return {
     inflectionClass,
     stem,
-    blocks: [positive, ...createComparisonBlocks(lexeme, declension)],
+    blocks: lemma === "dīves" ? blocks.map(addContractedStem) : blocks,
     overrides,
   };
 }

@@ -28,7 +28,7 @@ export const CONSONANT_STEMS = createWordSet(
 );
 
 /** With a stem in one consonant, and still with a genitive plural in -ium. */
-export const MIXED_I_STEMS = createWordSet("dōs faux fraus līs mās mūs nix Quirīs Samnīs");
+export const MIXED_I_STEMS = createWordSet("dōs faux fraus līs mās mūs nix Quirīs Samnīs trabs");
 
 export const SINGULAR_ONLY_NOUNS = createWordSet(`
   aethēr āēr argentum aurum caelum famēs ferrum fidēs humus lac merīdiēs nihilum pelagus perniciēs
@@ -60,12 +60,14 @@ export const ENDING_EXCEPTIONS: readonly EndingException[] = [
   createException("amnis avis cīvis classis fīnis ignis imber nāvis orbis", {
     "ablative singular": ["e", "ī"],
   }),
+  createException("famēs", { "ablative singular": ["ē", "e"] }),
+  createException("aethēr āēr", { "accusative singular": ["a", "em"] }),
   createException("nāvis", { "accusative singular": ["em", "im"] }),
   createException("febris puppis secūris turris", {
     "accusative singular": ["im", "em"],
     "ablative singular": ["ī", "e"],
   }),
-  createException("aetās cīvitās palūs parēns parentēs sēdēs voluptās", {
+  createException("aetās cīvitās palūs pānis parēns parentēs sēdēs voluptās", {
     "genitive plural": ["um", "ium"],
   }),
   createException("adulēscēns apis cliēns fraus mēnsis serpēns", {

@@ -1,6 +1,7 @@
 import { hasFlag } from "../lexeme";
 import {
   createIrregularParadigm,
+  createListedParadigm,
   createUninflectedParadigm,
   generateForms,
   parseOverrides,
@@ -22,16 +23,23 @@ import {
 const INDECLINABLE_NEUTER_TABLE = createCaseTable("* _ _ * |");
 
 function getSecondDeclensionOverrides(lexeme: Lexeme, stem: string): Override[] {
-  const [lemma] = lexeme.principalParts;
+  const [lemma, citedGenitive] = lexeme.principalParts;
   const isName = lexeme.pos === "properNoun";
-  if (lemma === "deus") return parseOverrides(DEUS_FORMS);
-  if (isName && /[^a]eus$/.test(lemma))
+  if (lemma === "deus") {
+    return parseOverrides(DEUS_FORMS);
+  }
+  if (isName && /[^a]eus$/.test(lemma)) {
     return parseOverrides({ "vocative singular": [`${stem}u`] });
-  if (!/iu[sm]$/.test(lemma)) return [];
+  }
+  if (!/iu[sm]$/.test(lemma)) {
+    return [];
+  }
 
   const contracted = `${stem.slice(0, -1)}ī`;
-  const genitive = { "genitive singular": [`${stem}ī`, contracted] };
-  if (lemma.endsWith("um")) return parseOverrides(genitive);
+  const genitive = { "genitive singular": [...new Set([citedGenitive, `${stem}ī`, contracted])] };
+  if (lemma.endsWith("um")) {
+    return parseOverrides(genitive);
+  }
   // Classical Latin has no vocative singular of the other nouns in -ius.
   const hasVocative = isName || lemma === "fīlius" || lemma === "genius";
   return parseOverrides({ ...genitive, "vocative singular": hasVocative ? [contracted] : [] });
@@ -39,7 +47,9 @@ function getSecondDeclensionOverrides(lexeme: Lexeme, stem: string): Override[] 
 
 function getClassOverrides(lexeme: Lexeme, { inflectionClass, stem }: Declension): Override[] {
   const [lemma] = lexeme.principalParts;
-  if (inflectionClass.startsWith("noun-2")) return getSecondDeclensionOverrides(lexeme, stem);
+  if (inflectionClass.startsWith("noun-2")) {
+    return getSecondDeclensionOverrides(lexeme, stem);
+  }
   if (inflectionClass === "noun-5" && lemma !== "rēs" && lemma !== "diēs") {
     return [
       removeForms("genitive", "plural"),
@@ -65,12 +75,16 @@ function createLocative({ inflectionClass, stem, isPluralOnly }: Declension): Ov
     };
   }
   const spellings = [stem + (inflectionClass === "noun-1" ? "ae" : "ī")];
-  if (isThirdDeclension && inflectionClass !== "noun-3-i") spellings.push(`${stem}e`);
+  if (isThirdDeclension && inflectionClass !== "noun-3-i") {
+    spellings.push(`${stem}e`);
+  }
   return { tags: ["locative", "singular"], spellings };
 }
 
 function isSingularOnly(lexeme: Lexeme): boolean {
-  if (hasFlag(lexeme, "hasPlural")) return false;
+  if (hasFlag(lexeme, "hasPlural")) {
+    return false;
+  }
   return (
     lexeme.pos === "properNoun" ||
     hasFlag(lexeme, "singularOnly") ||
@@ -86,17 +100,23 @@ function createWordParadigm(lexeme: Lexeme): Paradigm {
     ...getClassOverrides(lexeme, declension),
     ...getExceptionOverrides(lemma, stem),
   ];
-  if (declension.isPluralOnly) overrides.push(removeForms("singular"));
-  else if (isSingularOnly(lexeme)) overrides.push(removeForms("plural"));
-  if (hasFlag(lexeme, "locative") || NOUNS_WITH_LOCATIVE.has(lemma))
+  if (declension.isPluralOnly) {
+    overrides.push(removeForms("singular"));
+  } else if (isSingularOnly(lexeme)) {
+    overrides.push(removeForms("plural"));
+  }
+  if (hasFlag(lexeme, "locative") || NOUNS_WITH_LOCATIVE.has(lemma)) {
     overrides.push(createLocative(declension));
+  }
   return { inflectionClass, stem, blocks: [{ stem, table }], overrides };
 }
 
 /** Returns the word itself if it is an invariable attribute (pater familiās). */
 function declinePhraseWord(lexeme: Lexeme, nominative: string, genitive: string): Form[] | string {
   const isThirdDeclensionAdjective = /(āl|ār|īl)is$/.test(nominative);
-  if (nominative === genitive && !isThirdDeclensionAdjective) return nominative;
+  if (nominative === genitive && !isThirdDeclensionAdjective) {
+    return nominative;
+  }
   const paradigm = createWordParadigm({ ...lexeme, principalParts: [nominative, genitive] });
   const ablative = isThirdDeclensionAdjective
     ? { "ablative singular": [`${paradigm.stem}ī`] }
@@ -110,30 +130,42 @@ function declinePhraseWord(lexeme: Lexeme, nominative: string, genitive: string)
 /** Declines each word of a phrase such as rēs pūblica, in the cases that all of them have. */
 function createPhraseParadigm(lexeme: Lexeme): Paradigm {
   const [nominatives, genitives] = lexeme.principalParts.map((part) => part.split(" "));
-  if (nominatives.length !== genitives.length)
+  if (nominatives.length !== genitives.length) {
     throw new Error("nominative and genitive differ in word count");
+  }
   const words = nominatives.map((word, index) => declinePhraseWord(lexeme, word, genitives[index]));
   const headForms = words.find((word) => typeof word !== "string");
-  if (!headForms) throw new Error("nominative and genitive are equal in every word");
-  const overrides = headForms.flatMap(({ tags, key }) => {
+  if (!headForms) {
+    throw new Error("nominative and genitive are equal in every word");
+  }
+  const entries = headForms.flatMap(({ tags, key }) => {
     const spellings = words.map((word) =>
       typeof word === "string" ? word : word.find((form) => form.key === key)?.spellings[0]
     );
     return spellings.includes(undefined) ? [] : { tags, spellings: [spellings.join(" ")] };
   });
-  return { inflectionClass: "irregular", stem: lexeme.principalParts[0], blocks: [], overrides };
+  return createListedParadigm(entries);
 }
 
 export function createNounParadigm(lexeme: Lexeme): Paradigm {
   const parts = lexeme.principalParts;
   const [lemma] = parts;
-  if (!lexeme.gender) throw new Error("a noun requires a gender");
+  if (!lexeme.gender) {
+    throw new Error("a noun requires a gender");
+  }
   const irregularRow = IRREGULAR_NOUN_ROWS.get(lemma);
-  if (irregularRow) return createIrregularParadigm(createCaseTable(irregularRow));
-  if (parts.length > 2) throw new Error("a noun has at most two parts: nominative and genitive");
-  if (parts.length === 2)
+  if (irregularRow) {
+    return createIrregularParadigm(createCaseTable(irregularRow));
+  }
+  if (parts.length > 2) {
+    throw new Error("a noun has at most two parts: nominative and genitive");
+  }
+  if (parts.length === 2) {
     return lemma.includes(" ") ? createPhraseParadigm(lexeme) : createWordParadigm(lexeme);
-  if (lexeme.gender !== "neuter") return createUninflectedParadigm(parts);
+  }
+  if (lexeme.gender !== "neuter") {
+    return createUninflectedParadigm(parts);
+  }
   return {
     ...createIrregularParadigm(INDECLINABLE_NEUTER_TABLE, lemma),
     inflectionClass: "uninflected",

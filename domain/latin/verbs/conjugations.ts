@@ -1,6 +1,5 @@
 import type { Conjugation } from "./presentSystem";
 
-// The present indicative passive omits the variant -re, which would equal the active infinitive.
 export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
   {
     inflectionClass: "verb-1",
@@ -18,7 +17,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ārī",
-      present: "or āris ātur | āmur āminī antur",
+      present: "or āris/āre ātur | āmur āminī antur",
       imperative: "_ āre | _ āminī",
     },
     participle: ["āns", "ant"],
@@ -39,7 +38,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ērī",
-      present: "eor ēris ētur | ēmur ēminī entur",
+      present: "eor ēris/ēre ētur | ēmur ēminī entur",
       imperative: "_ ēre | _ ēminī",
     },
     participle: ["ēns", "ent"],
@@ -59,7 +58,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ī",
-      present: "or eris itur | imur iminī untur",
+      present: "or eris/ere itur | imur iminī untur",
       imperative: "_ ere | _ iminī",
     },
     participle: ["ēns", "ent"],
@@ -79,7 +78,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ī",
-      present: "ior eris itur | imur iminī iuntur",
+      present: "ior eris/ere itur | imur iminī iuntur",
       imperative: "_ ere | _ iminī",
     },
     participle: ["iēns", "ient"],
@@ -100,7 +99,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "īrī",
-      present: "ior īris ītur | īmur īminī iuntur",
+      present: "ior īris/īre ītur | īmur īminī iuntur",
       imperative: "_ īre | _ īminī",
     },
     participle: ["iēns", "ient"],

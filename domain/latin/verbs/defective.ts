@@ -30,10 +30,15 @@ function createGreetingRows(stem: string): TaggedRows {
 
 function findRows(parts: readonly string[]): TaggedRows | undefined {
   const [lemma] = parts;
-  if (lemma === "inquit" || lemma === "inquam") return INQUIT_ROWS;
-  if (lemma === "ait" || lemma === "aiō" || lemma === "āiō")
+  if (lemma === "inquit" || lemma === "inquam") {
+    return INQUIT_ROWS;
+  }
+  if (lemma === "ait" || lemma === "aiō" || lemma === "āiō") {
     return createAioRows(lemma.slice(0, 2));
-  if (lemma === "quaesō") return { "present indicative active": "quaes-ō | quaes-umus" };
+  }
+  if (lemma === "quaesō") {
+    return { "present indicative active": "quaes-ō | quaes-umus" };
+  }
   const greetingStem = /^(salv|av)ē(re)?$/.exec(lemma)?.[1] ?? findStem(parts, ["ē", "ēte"]);
   return greetingStem ? createGreetingRows(greetingStem) : undefined;
 }
@@ -42,19 +47,26 @@ function findRows(parts: readonly string[]): TaggedRows | undefined {
 function createPerfectOnlyParadigm(parts: readonly string[], stem: string): Paradigm {
   const { supineStem, futureStem = supineStem } = parsePerfectParts(parts.slice(1), "active");
   const blocks = [createPerfectBlock(stem)];
-  if (stem === "memin") blocks.push({ stem: "", table: createTaggedTable(MEMENTO_ROWS) });
-  if (supineStem)
+  if (stem === "memin") {
+    blocks.push({ stem: "", table: createTaggedTable(MEMENTO_ROWS) });
+  }
+  if (supineStem) {
     blocks.push(
       { stem: supineStem, table: COMPOUND_TABLE },
       { stem: supineStem, table: PERFECT_PARTICIPLE_TABLE }
     );
-  if (futureStem) blocks.push({ stem: futureStem, table: FUTURE_ACTIVE_TABLE });
+  }
+  if (futureStem) {
+    blocks.push({ stem: futureStem, table: FUTURE_ACTIVE_TABLE });
+  }
   return { inflectionClass: "irregular", stem, blocks, overrides: [] };
 }
 
 export function findDefectiveParadigm(parts: readonly string[]): Paradigm | undefined {
   const rows = findRows(parts);
-  if (rows) return createIrregularParadigm(createTaggedTable(rows));
+  if (rows) {
+    return createIrregularParadigm(createTaggedTable(rows));
+  }
   const perfectStem = findStem(parts, ["isse", "ī"]);
   return perfectStem ? createPerfectOnlyParadigm(parts, perfectStem) : undefined;
 }

@@ -40,7 +40,7 @@ const ESSE_FORMS: FormTable = {
 /** orīrī and its compounds except adorīrī follow the 3rd conjugation in part. */
 function createOririForms(stem: string): FormTable {
   return {
-    "present indicative passive second singular": [`${stem}eris`],
+    "present indicative passive second singular": [`${stem}eris`, `${stem}ere`],
     "present indicative passive third singular": [`${stem}itur`],
     "present indicative passive first plural": [`${stem}imur`],
     "present indicative passive second plural": [`${stem}iminī`],
@@ -53,9 +53,14 @@ function createOririForms(stem: string): FormTable {
 
 /** Returns the single forms in which a verb deviates from its conjugation. */
 export function findIrregularForms(infinitive: string, presentStem: string): FormTable | undefined {
-  if (/(dīc|dūc|fac)ere$/.test(infinitive))
-    return { "present imperative active second singular": [presentStem] };
-  if (/^(co|ex|ob)?orīrī$/.test(infinitive)) return createOririForms(presentStem);
+  if (/(dīc|dūc|fac)ere$/.test(infinitive)) {
+    const isCompound = presentStem.length > 3;
+    const spellings = isCompound ? [presentStem, `${presentStem}e`] : [presentStem];
+    return { "present imperative active second singular": spellings };
+  }
+  if (/^(co|ex|ob)?orīrī$/.test(infinitive)) {
+    return createOririForms(presentStem);
+  }
   switch (infinitive) {
     case "esse":
       return ESSE_FORMS;
@@ -80,6 +85,9 @@ export function findIrregularForms(infinitive: string, presentStem: string): For
       };
     case "fierī":
       return { supine: [], "future participle": [], "future infinitive": [] };
+    case "morī":
+    case "nāscī":
+      return { supine: [] };
     case "fārī":
       return { "present first singular": [], "present subjunctive": [] };
     case "rērī":

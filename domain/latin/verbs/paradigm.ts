@@ -57,9 +57,12 @@ function restrictToImpersonal(block: Block): Block {
 }
 
 function isIntransitive(lexeme: Lexeme, stems: VerbStems): boolean {
-  if (hasFlag(lexeme, "intransitive"))
+  if (hasFlag(lexeme, "intransitive")) {
     return !DEPONENTS_WITH_GERUNDIVE.has(lexeme.principalParts[0]);
-  if (stems.conjugation === ire) return !TRANSITIVE_IRE_PREFIXES.has(stems.presentStem);
+  }
+  if (stems.conjugation === ire) {
+    return !TRANSITIVE_IRE_PREFIXES.has(stems.presentStem);
+  }
   // Dictionaries cite the future participle of verbs that have no passive participle.
   return stems.futureStem !== undefined && stems.supineStem === undefined;
 }
@@ -78,32 +81,47 @@ function createSupineBlocks({ supineStem }: VerbStems, ...tables: Table[]): Bloc
 
 function createPassiveBlocks(lexeme: Lexeme, stems: VerbStems): Block[] {
   const perfectBlocks = createSupineBlocks(stems, COMPOUND_TABLE, PERFECT_PARTICIPLE_TABLE);
-  if (stems.kind === "deponent") return [createPresentPassiveBlock(stems), ...perfectBlocks];
-  if (stems.hasCompoundPerfect) return perfectBlocks;
-  if (hasFlag(lexeme, "noPassive") || VERBS_WITHOUT_PASSIVE.has(lexeme.principalParts[0]))
+  if (stems.kind === "deponent") {
+    return [createPresentPassiveBlock(stems), ...perfectBlocks];
+  }
+  if (stems.hasCompoundPerfect) {
+    return perfectBlocks;
+  }
+  if (hasFlag(lexeme, "noPassive") || VERBS_WITHOUT_PASSIVE.has(lexeme.principalParts[0])) {
     return [];
+  }
 
   const blocks = [
     createPresentPassiveBlock(stems),
     ...perfectBlocks,
     ...createSupineBlocks(stems, FUTURE_PASSIVE_TABLE),
   ];
-  if (!isIntransitive(lexeme, stems)) return blocks;
+  if (!isIntransitive(lexeme, stems)) {
+    return blocks;
+  }
   // Intransitive verbs without a supine (flōrēre) lack even the impersonal passive.
   return stems.supineStem ? blocks.map(restrictToImpersonal) : [];
 }
 
 function createActiveBlocks({ conjugation, kind, presentStem, perfectStem }: VerbStems): Block[] {
   const blocks: Block[] = [];
-  if (kind !== "deponent")
+  if (kind !== "deponent") {
     blocks.push({ stem: presentStem, table: getPresentSystem(conjugation).active });
-  if (perfectStem) blocks.push(createPerfectBlock(perfectStem, presentStem));
+  }
+  if (perfectStem) {
+    blocks.push(createPerfectBlock(perfectStem, presentStem));
+  }
   return blocks;
 }
 
 function findFutureStem(infinitive: string, stems: VerbStems): string | undefined {
-  if (stems.futureStem) return stems.futureStem;
-  if (stems.conjugation === esse && stems.perfectStem) return `${stems.perfectStem}t`;
+  if (stems.futureStem) {
+    return stems.futureStem;
+  }
+  const isEsse = stems.conjugation.inflectionClass === "verb-esse-compound";
+  if (isEsse && stems.perfectStem) {
+    return `${stems.perfectStem}t`;
+  }
   return FUTURE_STEMS.get(infinitive) ?? stems.supineStem;
 }
 
@@ -139,18 +157,24 @@ function createBlocks(lexeme: Lexeme, stems: VerbStems): Block[] {
 
 function getVerbClass({ conjugation, kind, presentStem }: VerbStems): Paradigm["inflectionClass"] {
   const hasCompounds = conjugation === esse || conjugation === ire || conjugation === ferre;
-  if (hasCompounds && presentStem === "") return "irregular";
+  if (hasCompounds && presentStem === "") {
+    return "irregular";
+  }
   return (kind === "deponent" && conjugation.deponentClass) || conjugation.inflectionClass;
 }
 
 export function createVerbParadigm(lexeme: Lexeme): Paradigm {
   const parts = lexeme.principalParts;
   const defectiveParadigm = findDefectiveParadigm(parts);
-  if (defectiveParadigm) return defectiveParadigm;
+  if (defectiveParadigm) {
+    return defectiveParadigm;
+  }
 
   const stems = parsePrincipalParts(parts);
   const overrides = parseOverrides(findIrregularForms(parts[0], stems.presentStem));
-  if (hasFlag(lexeme, "noImperative")) overrides.push(removeForms("imperative"));
+  if (hasFlag(lexeme, "noImperative")) {
+    overrides.push(removeForms("imperative"));
+  }
   return {
     inflectionClass: getVerbClass(stems),
     stem: stems.presentStem,

@@ -14,7 +14,9 @@ const PERFECT_TABLE = createTaggedTable({
 /** The perfect in -iī contracts ii before s: iī, īstī, īsse. Its stem excludes the i. */
 const I_PERFECT_TABLE = PERFECT_TABLE.map((cell) => {
   const suffixes = cell.suffixes.flatMap((suffix) => [`i${suffix}`, `īv${suffix}`]);
-  if (!cell.ending.startsWith("is")) return { ...cell, suffixes, stemExtension: "i" };
+  if (!cell.ending.startsWith("is")) {
+    return { ...cell, suffixes, stemExtension: "i" };
+  }
   const ending = cell.ending.slice(1);
   return { ...cell, suffixes: [`ī${ending}`, ...suffixes], stemExtension: "ī", ending };
 });
@@ -35,10 +37,14 @@ const I_CONTRACTIONS = createContractions((suffix) =>
 
 /** Returns the active forms of `perfectStem` with their contracted variants. */
 export function createPerfectBlock(perfectStem: string, presentStem = ""): Block {
-  if (perfectStem.endsWith("i")) return { stem: perfectStem.slice(0, -1), table: I_PERFECT_TABLE };
+  if (perfectStem.endsWith("i")) {
+    return { stem: perfectStem.slice(0, -1), table: I_PERFECT_TABLE };
+  }
   const block = { stem: perfectStem, table: PERFECT_TABLE };
   // The v of movēre, mōvī belongs to the root and does not drop.
-  if (presentStem.endsWith("v") || perfectStem === "pāv") return block;
+  if (presentStem.endsWith("v") || perfectStem === "pāv") {
+    return block;
+  }
   if (perfectStem.endsWith("īv")) {
     return { ...block, contraction: { stem: perfectStem.slice(0, -2), suffixes: I_CONTRACTIONS } };
   }

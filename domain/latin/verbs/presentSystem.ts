@@ -14,6 +14,8 @@ export type Conjugation = {
   /** For an irregular verb, the class of its compounds. */
   readonly inflectionClass: RegularInflectionClass | "irregular";
   readonly deponentClass?: RegularInflectionClass;
+  /** Restricts the stem where a misspelt regular verb (laudare) would pass as a compound. */
+  readonly prefixPattern?: RegExp;
   /** What a regular perfect stem and supine stem add to the present stem. */
   readonly regularStemSuffixes?: { readonly perfect: string; readonly supine: string };
   readonly imperfectSign: string;
@@ -53,7 +55,9 @@ const VOICE_ENDINGS = {
 
 function createVoiceTable(conjugation: Conjugation, voice: "active" | "passive"): Table {
   const rows = conjugation[voice];
-  if (!rows) return [];
+  if (!rows) {
+    return [];
+  }
   const { createRow, [conjugation.future.type]: futureRow } = VOICE_ENDINGS[voice];
   return createTaggedTable({
     [`present indicative ${voice}`]: rows.present,

@@ -36,8 +36,9 @@ function createPatterns(conjugation: Conjugation): PresentPattern[] {
     createPattern("active", conjugation.active, 0),
     createPattern("impersonal", conjugation.active, 2),
   ];
-  if (conjugation.passive && conjugation.deponentClass)
+  if (conjugation.passive && conjugation.deponentClass) {
     patterns.push(createPattern("deponent", conjugation.passive, 0));
+  }
   return patterns;
 }
 
@@ -49,15 +50,24 @@ const PRESENT_PATTERNS = [
 function parsePart(part: string, isPerfectPosition: boolean, kind: VerbKind): PerfectStems {
   const perfectEnding = kind === "impersonal" ? "it" : "ī";
   const compoundEnding = kind === "impersonal" ? "um est" : "us sum";
-  if (part === "-") return {};
-  if (part.endsWith(compoundEnding))
+  if (part === "-") {
+    return {};
+  }
+  if (part.endsWith(compoundEnding)) {
     return { supineStem: part.slice(0, -compoundEnding.length), hasCompoundPerfect: true };
+  }
   if (isPerfectPosition) {
-    if (part.endsWith(perfectEnding)) return { perfectStem: part.slice(0, -perfectEnding.length) };
+    if (part.endsWith(perfectEnding)) {
+      return { perfectStem: part.slice(0, -perfectEnding.length) };
+    }
     throw new Error(`perfect "${part}" must end in -${perfectEnding} or -${compoundEnding}`);
   }
-  if (/[stx]ūrus$/.test(part)) return { futureStem: part.slice(0, -"ūrus".length) };
-  if (/^\S+[stx]um$/.test(part)) return { supineStem: part.slice(0, -"um".length) };
+  if (/[stx]ūrus$/.test(part)) {
+    return { futureStem: part.slice(0, -"ūrus".length) };
+  }
+  if (/^\S+[stx]um$/.test(part)) {
+    return { supineStem: part.slice(0, -"um".length) };
+  }
   throw new Error(`"${part}" must be a supine in -um or a future participle in -ūrus`);
 }
 
@@ -73,8 +83,9 @@ export function parsePerfectParts(parts: readonly string[], kind: VerbKind): Per
 export function parsePrincipalParts(parts: readonly string[]): VerbStems {
   for (const { conjugation, kind, endings } of PRESENT_PATTERNS) {
     const presentStem = findStem(parts, endings);
-    if (presentStem !== undefined)
+    if (presentStem !== undefined && (conjugation.prefixPattern?.test(presentStem) ?? true)) {
       return { conjugation, kind, presentStem, ...parsePerfectParts(parts.slice(2), kind) };
+    }
   }
   throw new Error("infinitive and present fit no conjugation");
 }
