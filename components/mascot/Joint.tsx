@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 
@@ -25,7 +25,7 @@ export type Rig = { frame: DerivedValue<RigFrame>; pointsPerUnit: number };
 type JointProps = { rig: Rig; name: JointName; children: ReactNode };
 
 /** Transforms a View, because animated SVG transform props are unreliable on iOS and Android. */
-export function Joint({ rig, name, children }: JointProps): ReactElement {
+export function Joint({ rig, name, children }: JointProps): ReactNode {
   const { frame, pointsPerUnit } = rig;
   const [pivotX, pivotY] = PIVOTS[name];
   const transformOrigin = [pivotX * pointsPerUnit, pivotY * pointsPerUnit, 0];
@@ -50,7 +50,7 @@ export function Joint({ rig, name, children }: JointProps): ReactElement {
   );
 }
 
-export function Mirrored({ children }: { children: ReactNode }): ReactElement {
+export function Mirrored({ children }: { children: ReactNode }): ReactNode {
   return <View style={[StyleSheet.absoluteFill, styles.mirrored]}>{children}</View>;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
 import { getTapReaction, POSE_DEFINITIONS, TAP_GESTURES, type MascotPose } from "@/domain/mascot";
@@ -25,18 +25,15 @@ type MascotProps = {
 };
 
 /** The animated mascot. It is decorative, so screen readers skip it. */
-export function Mascot({
-  pose,
-  size,
-  rank,
-  hasHelmet = pose === "boss",
-}: MascotProps): ReactElement {
+export function Mascot({ pose, size, rank, hasHelmet = pose === "boss" }: MascotProps): ReactNode {
   const [isReacting, setIsReacting] = useState(false);
   const { eyes, mouth, accessory } = isReacting ? getTapReaction(pose) : POSE_DEFINITIONS[pose];
   const { frame, playGesture } = useMascotAnimation(pose, eyes === "open");
 
   useEffect(() => {
-    if (!isReacting) return undefined;
+    if (!isReacting) {
+      return undefined;
+    }
     const timer = setTimeout(() => setIsReacting(false), TAP_REACTION_MS);
     return () => clearTimeout(timer);
   }, [isReacting]);

@@ -41,7 +41,9 @@ type MascotAnimation = {
 function useIdlePhase(isEnabled: boolean): SharedValue<number> {
   const phase = useSharedValue(0);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled) {
+      return undefined;
+    }
     phase.set(0);
     phase.set(withRepeat(withTiming(1, { duration: IDLE_LOOP_MS, easing: Easing.linear }), -1));
     return () => cancelAnimation(phase);
@@ -52,7 +54,9 @@ function useIdlePhase(isEnabled: boolean): SharedValue<number> {
 function useBlink(isEnabled: boolean): SharedValue<number> {
   const blink = useSharedValue(0);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled) {
+      return undefined;
+    }
     let timer: ReturnType<typeof setTimeout>;
     function scheduleBlink(): void {
       const delayMs =
@@ -83,7 +87,9 @@ export function useMascotAnimation(pose: MascotPose, hasOpenEyes: boolean): Masc
   const blink = useBlink(isAnimated && hasOpenEyes);
 
   function playGesture(candidates: MascotGesture[]): void {
-    if (!isAnimated) return;
+    if (!isAnimated) {
+      return;
+    }
     previousGestureIndex = selectVariantIndex(candidates.length, previousGestureIndex, Math.random);
     const selected = candidates[previousGestureIndex];
     gesture.set(selected);
@@ -99,7 +105,9 @@ export function useMascotAnimation(pose: MascotPose, hasOpenEyes: boolean): Masc
   const playEntryGesture = useEffectEvent(playGesture);
   useEffect(() => {
     const candidates = ENTRY_GESTURES[pose];
-    if (candidates) playEntryGesture(candidates);
+    if (candidates) {
+      playEntryGesture(candidates);
+    }
   }, [pose]);
 
   const frame = useDerivedValue(() =>

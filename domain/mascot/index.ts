@@ -10,3 +10,12 @@ export {
 } from "./poses";
 export { computeRigFrame, type JointName, type RigFrame } from "./rig";
 export { selectVariantIndex } from "./variants";
+export type { MascotContext } from "./context";
+export { createPathContext } from "./pathContext";
+export {
+  type MascotMessage,
+  selectMascotAdvice,
+  selectMascotMessage,
+  type VariantHistory,
+} from "./selectMascotMessage";
+export { type MascotAction, SITUATIONS } from "./situations";

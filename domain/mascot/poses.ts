@@ -164,6 +164,8 @@ export const POSE_DEFINITIONS: Record<MascotPose, PoseDefinition> = {
 /** The expression shown briefly after a tap: the sleep pose opens its eyes, and a held bone stays. */
 export function getTapReaction(pose: MascotPose): PoseDefinition {
   const definition = POSE_DEFINITIONS[pose];
-  if (pose === "sleep") return { ...definition, eyes: "open", accessory: undefined };
+  if (pose === "sleep") {
+    return { ...definition, eyes: "open", accessory: undefined };
+  }
   return { ...definition, eyes: "smiling", mouth: definition.mouth === "bone" ? "bone" : "pant" };
 }

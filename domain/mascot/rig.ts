@@ -39,7 +39,9 @@ const RAISED_LEG_ANGLE = 86;
 
 function sampleTrack(keyframes: number[] | undefined, progress: number): number {
   "worklet";
-  if (!keyframes) return 0;
+  if (!keyframes) {
+    return 0;
+  }
   const position = progress * (keyframes.length + 1) - 1;
   const index = Math.floor(position);
   const start = keyframes[index] ?? 0;

@@ -4,6 +4,8 @@ export function selectVariantIndex(
   previousIndex: number | undefined,
   random: () => number
 ): number {
-  if (previousIndex === undefined) return Math.floor(random() * variantCount);
+  if (previousIndex === undefined) {
+    return Math.floor(random() * variantCount);
+  }
   return (previousIndex + 1 + Math.floor(random() * (variantCount - 1))) % variantCount;
 }

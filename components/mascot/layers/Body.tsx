@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { Ellipse, Path } from "react-native-svg";
 
 import { Layer, Stroke, Symmetric } from "./Layer";
 import { PALETTE } from "./palette";
 
-export function Shadow(): ReactElement {
+export function Shadow(): ReactNode {
   return (
     <Layer bounds={[46, 212, 148, 20]}>
       <Ellipse cx={120} cy={222} rx={72} ry={8} fill={PALETTE.ink} opacity={0.13} />
@@ -12,7 +12,7 @@ export function Shadow(): ReactElement {
   );
 }
 
-export function Tail(): ReactElement {
+export function Tail(): ReactNode {
   return (
     <Layer bounds={[154, 148, 54, 64]}>
       <Path d="M160 208c30 2 48-20 43-50-1-6-7-6-10-1-6 16-12 30-35 31Z" fill={PALETTE.brown} />
@@ -24,7 +24,7 @@ export function Tail(): ReactElement {
   );
 }
 
-export function Torso(): ReactElement {
+export function Torso(): ReactNode {
   return (
     <Layer bounds={[54, 128, 132, 96]}>
       <Symmetric>
@@ -40,7 +40,7 @@ export function Torso(): ReactElement {
   );
 }
 
-export function FrontLeg(): ReactElement {
+export function FrontLeg(): ReactNode {
   return (
     <Layer bounds={[88, 152, 32, 72]}>
       <Path d="M92 166a12 12 0 0 1 24 0l-1 46H94Z" fill={PALETTE.fur} />
@@ -55,7 +55,7 @@ export function FrontLeg(): ReactElement {
   );
 }
 
-export function Chest(): ReactElement {
+export function Chest(): ReactNode {
   return (
     <Layer bounds={[98, 138, 44, 54]}>
       <Path d="M101 140c-1 20 7 38 19 50 12-12 20-30 19-50Z" fill={PALETTE.cream} />

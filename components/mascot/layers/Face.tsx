@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import type { EyeShape, MouthShape } from "@/domain/mascot";
@@ -6,7 +6,7 @@ import type { EyeShape, MouthShape } from "@/domain/mascot";
 import { Layer, Stroke, Symmetric } from "./Layer";
 import { PALETTE } from "./palette";
 
-export function Head(): ReactElement {
+export function Head(): ReactNode {
   return (
     <Layer bounds={[62, 38, 116, 106]}>
       <Path
@@ -24,7 +24,7 @@ export function Head(): ReactElement {
   );
 }
 
-export function Ear(): ReactElement {
+export function Ear(): ReactNode {
   return (
     <Layer bounds={[30, 44, 56, 82]}>
       <Path d="M84 50C60 40 37 60 33 94c-2 21 8 33 20 29 15-5 14-34 31-57Z" fill={PALETTE.brown} />
@@ -36,13 +36,13 @@ export function Ear(): ReactElement {
   );
 }
 
-const EYE_SHAPES: Record<EyeShape, ReactElement> = {
+const EYE_SHAPES: Record<EyeShape, ReactNode> = {
   open: <Ellipse cx={97} cy={89} rx={12} ry={13.5} fill={PALETTE.white} />,
   smiling: <Stroke d="M88 93q9-13 18 0" color={PALETTE.ink} width={4.5} />,
   closed: <Stroke d="M88 90q9 9 18 0" color={PALETTE.ink} width={4} />,
 };
 
-export function Eyes({ shape }: { shape: EyeShape }): ReactElement {
+export function Eyes({ shape }: { shape: EyeShape }): ReactNode {
   return (
     <Layer bounds={[82, 74, 76, 30]}>
       <Symmetric>{EYE_SHAPES[shape]}</Symmetric>
@@ -50,7 +50,7 @@ export function Eyes({ shape }: { shape: EyeShape }): ReactElement {
   );
 }
 
-export function Pupils(): ReactElement {
+export function Pupils(): ReactNode {
   return (
     <Layer bounds={[82, 74, 76, 30]}>
       {[98, 142].map((centerX) => (
@@ -64,7 +64,7 @@ export function Pupils(): ReactElement {
   );
 }
 
-export function Brow(): ReactElement {
+export function Brow(): ReactNode {
   return (
     <Layer bounds={[86, 64, 22, 12]}>
       <Rect x={89} y={67.5} width={16} height={5} rx={2.5} fill={PALETTE.brown} />
@@ -74,7 +74,7 @@ export function Brow(): ReactElement {
 
 const LIPS = <Stroke d="M103 118q8 10 17 0 9 10 17 0M120 111v7" color={PALETTE.ink} width={3} />;
 
-const MOUTH_SHAPES: Record<MouthShape, ReactElement> = {
+const MOUTH_SHAPES: Record<MouthShape, ReactNode> = {
   smile: LIPS,
   frown: <Stroke d="M120 111v9M110 124q10-7 20 0" color={PALETTE.ink} width={3} />,
   talk: (
@@ -108,7 +108,7 @@ const MOUTH_SHAPES: Record<MouthShape, ReactElement> = {
   ),
 };
 
-export function Muzzle({ shape }: { shape: MouthShape }): ReactElement {
+export function Muzzle({ shape }: { shape: MouthShape }): ReactNode {
   return (
     <Layer bounds={[70, 94, 100, 56]}>
       {MOUTH_SHAPES[shape]}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import { Layer, Stroke, Symmetric } from "./Layer";
@@ -20,7 +20,7 @@ const HELMET_LEAVES: LeafPlacement[] = [
   { x: 72, y: 60.3, angle: -14, scale: 0.7 },
 ];
 
-function Leaf({ x, y, angle, scale, color }: LeafPlacement & { color: string }): ReactElement {
+function Leaf({ x, y, angle, scale, color }: LeafPlacement & { color: string }): ReactNode {
   return (
     <Path
       transform={`translate(${x} ${y}) rotate(${angle}) scale(${scale})`}
@@ -30,7 +30,7 @@ function Leaf({ x, y, angle, scale, color }: LeafPlacement & { color: string }):
   );
 }
 
-export function Wreath({ isGolden }: HeadwearProps): ReactElement {
+export function Wreath({ isGolden }: HeadwearProps): ReactNode {
   const outerColor = isGolden ? PALETTE.goldLeaf : PALETTE.leaf;
   const innerColor = isGolden ? PALETTE.gold : PALETTE.leafShadow;
   const stemColor = isGolden ? PALETTE.goldLeafShadow : PALETTE.leafShadow;
@@ -54,7 +54,7 @@ export function Wreath({ isGolden }: HeadwearProps): ReactElement {
   );
 }
 
-export function Helmet({ isGolden }: HeadwearProps): ReactElement {
+export function Helmet({ isGolden }: HeadwearProps): ReactNode {
   return (
     <Layer bounds={[58, 0, 124, 74]}>
       <Path d="M72 40C74 14 96 2 120 2s46 12 48 38l-26 8H98Z" fill={PALETTE.red} />

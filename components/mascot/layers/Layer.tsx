@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View, type DimensionValue } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
@@ -15,7 +15,7 @@ function convertToPercent(length: number): DimensionValue {
   return `${(length / DRAWING_SIZE) * 100}%`;
 }
 
-export function Layer({ bounds, children }: LayerProps): ReactElement {
+export function Layer({ bounds, children }: LayerProps): ReactNode {
   const [left, top, width, height] = bounds.map(convertToPercent);
   return (
     <View style={{ position: "absolute", left, top, width, height }}>
@@ -28,7 +28,7 @@ export function Layer({ bounds, children }: LayerProps): ReactElement {
 
 type StrokeProps = { d: string; color: string; width: number };
 
-export function Stroke({ d, color, width }: StrokeProps): ReactElement {
+export function Stroke({ d, color, width }: StrokeProps): ReactNode {
   return (
     <Path
       d={d}
@@ -42,7 +42,7 @@ export function Stroke({ d, color, width }: StrokeProps): ReactElement {
 }
 
 /** Draws its children and their mirror image across the drawing's vertical axis. */
-export function Symmetric({ children }: { children: ReactNode }): ReactElement {
+export function Symmetric({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import type { Accessory } from "@/domain/mascot";
@@ -14,7 +14,7 @@ const SPARKLE_TRANSFORMS = [
 ];
 
 /** `held` moves with the body; `effect` floats beside it. */
-export const ACCESSORIES: Record<Accessory, { held?: ReactElement; effect?: ReactElement }> = {
+export const ACCESSORIES: Record<Accessory, { held?: ReactNode; effect?: ReactNode }> = {
   questionMark: {
     effect: (
       <Layer bounds={[196, 10, 34, 52]}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 
 import type { Rank } from "@/domain/rewards";
@@ -8,11 +8,11 @@ import { PALETTE } from "./palette";
 
 /** The slots of an outfit, from back to front. No slot attaches to a leg, so any pose fits. */
 type Outfit = {
-  back?: ReactElement;
-  torso?: ReactElement;
-  neck: ReactElement;
+  back?: ReactNode;
+  torso?: ReactNode;
+  neck: ReactNode;
 
-  hip?: ReactElement;
+  hip?: ReactNode;
 };
 
 const COLLAR = (

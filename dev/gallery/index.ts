@@ -1,0 +1,1 @@
+export { MascotGallery } from "./MascotGallery";
