@@ -5,7 +5,6 @@ describe("declensions", () => {
   test.each([
     ["rosa, rosae", "feminine", "rosa, rosae, rosae, rosam, rosā, rosa"],
     ["amīcus, amīcī", "masculine", "amīcus, amīcī, amīcō, amīcum, amīcō, amīce"],
-    ["Gāius, Gāī", "masculine", "Gāius, Gāī, Gāiō, Gāium, Gāiō, Gāī"],
     ["ager, agrī", "masculine", "ager, agrī, agrō, agrum, agrō, ager"],
     ["vir, virī", "masculine", "vir, virī, virō, virum, virō, vir"],
     ["dōnum, dōnī", "neuter", "dōnum, dōnī, dōnō, dōnum, dōnō, dōnum"],
@@ -72,6 +71,7 @@ describe("i-stems", () => {
 describe("vocative and locative", () => {
   test.each([
     ["properNoun", "Cornēlius, Cornēliī", "Cornēlī"],
+    ["properNoun", "Gāius, Gāī", "Gāī"],
     ["properNoun", "Orpheus, Orpheī", "Orpheu"],
     ["properNoun", "Aenēās, Aenēae", "Aenēā"],
     ["properNoun", "Iuppiter, Iovis", "Iuppiter"],
