@@ -22,10 +22,18 @@ type MascotProps = {
   rank?: Rank;
   /** Keeps the helmet of the boss pose on in any other pose. */
   hasHelmet?: boolean;
+  /** Makes him point to the left instead of the right. */
+  isMirrored?: boolean;
 };
 
 /** The animated mascot. It is decorative, so screen readers skip it. */
-export function Mascot({ pose, size, rank, hasHelmet = pose === "boss" }: MascotProps): ReactNode {
+export function Mascot({
+  pose,
+  size,
+  rank,
+  hasHelmet = pose === "boss",
+  isMirrored = false,
+}: MascotProps): ReactNode {
   const [isReacting, setIsReacting] = useState(false);
   const { eyes, mouth, accessory } = isReacting ? getTapReaction(pose) : POSE_DEFINITIONS[pose];
   const { frame, playGesture } = useMascotAnimation(pose, eyes === "open");
@@ -55,7 +63,7 @@ export function Mascot({ pose, size, rank, hasHelmet = pose === "boss" }: Mascot
       tabIndex={-1}
       testID={`mascot-${pose}`}
       onPress={handlePress}
-      style={{ width: size, height: size }}
+      style={{ width: size, height: size, transform: [{ scaleX: isMirrored ? -1 : 1 }] }}
     >
       <Joint rig={rig} name="shadow">
         <Shadow />

@@ -1,4 +1,4 @@
-import type { ItemType } from "@/domain/exercises";
+import type { ExerciseItemType } from "@/domain/exercises";
 import type { DailyGoalXp, SessionKind, Skill } from "@/domain/progress";
 import type { Rank } from "@/domain/rewards";
 
@@ -75,6 +75,6 @@ export type MascotContext =
   | { kind: "goalChoice"; dailyGoalXp: DailyGoalXp }
   /** `name` is null until the input is valid. */
   | { kind: "nameChoice"; name: string | null }
-  | { kind: "itemTypeIntro"; itemType: ItemType }
+  | { kind: "itemTypeIntro"; itemType: ExerciseItemType }
   /** `emphasizedSkill` is null while the adaptive mix is even. */
   | { kind: "review"; dueCount: number; emphasizedSkill: "vocab" | "form" | null };

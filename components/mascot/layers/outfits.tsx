@@ -23,6 +23,7 @@ const COLLAR = (
   </Layer>
 );
 
+/** Its numeral, XIX, also reads correctly when the mascot is mirrored. */
 const WAX_TABLET = (
   <Layer bounds={[20, 152, 72, 76]}>
     <G transform="rotate(9 56 198)">
@@ -32,7 +33,7 @@ const WAX_TABLET = (
       <Rect x={28} y={174} width={54} height={43} rx={6} fill={PALETTE.wood} />
       <Rect x={34} y={180} width={42} height={31} rx={3} fill={PALETTE.wax} />
       <Stroke
-        d="M38 202l4.5-13 4.5 13M40 198h5M52 202v-13c8 0 8 6 1 6 8 0 8 7-1 7M72 190c-11-4-11 15 0 11"
+        d="M39 189l9 13M48 189l-9 13M55 189v13M62 189l9 13M71 189l-9 13"
         color={PALETTE.parchment}
         width={2}
       />

@@ -5,19 +5,43 @@ export const sessionMessages = {
     { headline: "Invēnī!", body: "Gefunden! Das Beispiel zeigt, wie man es verwendet." },
     { headline: "Mementō!", body: "Merk dir dieses Wort. Ich frage bald danach." },
   ],
-  translateWordIntro: [
-    { headline: "Quid significat?", body: "Übersetze das Wort. Eine richtige Bedeutung genügt." },
+  chooseMeaningIntro: [
+    {
+      headline: "Quid significat?",
+      body: "Was bedeutet es? Tippe auf eine Bedeutung und prüfe sie.",
+    },
+  ],
+  chooseLatinIntro: [
+    { headline: "Latīnē!", body: "Jetzt auf Latein: Wähle das Wort mit dieser Bedeutung." },
+  ],
+  typeMeaningIntro: [
+    { headline: "Verte!", body: "Schreib die Übersetzung. Eine richtige Bedeutung genügt." },
+  ],
+  typeLatinIntro: [
+    {
+      headline: "Scrībe Latīnē!",
+      body: "Schreib das lateinische Wort. Die Längenzeichen darfst du weglassen.",
+    },
+  ],
+  findElementIntro: [
+    {
+      headline: "Quaere!",
+      body: "Such! Finde das gefragte Satzglied. Trau den Endungen, nicht der Reihenfolge.",
+    },
   ],
   chooseFormIntro: [
     { headline: "Ēlige!", body: "Wähle die passende Form. Die Endung verrät sie." },
   ],
   typeFormIntro: [
-    { headline: "Scrībe!", body: "Tippe die Form selbst. Die Längenzeichen darfst du weglassen." },
+    {
+      headline: "Scrībe!",
+      body: "Schreib die Form selbst. Die Längenzeichen darfst du weglassen.",
+    },
   ],
   buildSentenceIntro: [
     {
       headline: "Aedificā!",
-      body: "Tippe oder ziehe die Kärtchen zu einem Satz. Nicht alle gehören dazu.",
+      body: "Bau den Satz: Tippe die Kärtchen an oder zieh sie. Nicht alle gehören dazu.",
     },
   ],
   identifyElementIntro: [
@@ -26,7 +50,7 @@ export const sessionMessages = {
       body: "Jedes Satzglied hat eine Aufgabe. Die Endung sagt dir, welche.",
     },
   ],
-  listenAndChooseIntro: [
+  listenIntro: [
     { headline: "Audī!", body: "Ohren gespitzt! Hör zu und wähle, was du gehört hast." },
   ],
   correct: [

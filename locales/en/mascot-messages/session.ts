@@ -5,8 +5,23 @@ export const sessionMessages = {
     { headline: "Invēnī!", body: "Found one! The example shows it at work." },
     { headline: "Mementō!", body: "Remember this one. I’ll ask for it soon." },
   ],
-  translateWordIntro: [
-    { headline: "Quid significat?", body: "Translate the word. One right meaning is enough." },
+  chooseMeaningIntro: [
+    { headline: "Quid significat?", body: "What does it mean? Tap a meaning, then check it." },
+  ],
+  chooseLatinIntro: [
+    { headline: "Latīnē!", body: "Now into Latin: pick the word with this meaning." },
+  ],
+  typeMeaningIntro: [
+    { headline: "Verte!", body: "Type the translation. One right meaning is enough." },
+  ],
+  typeLatinIntro: [
+    { headline: "Scrībe Latīnē!", body: "Type the Latin word. You may leave out the long marks." },
+  ],
+  findElementIntro: [
+    {
+      headline: "Quaere!",
+      body: "Seek! Find the part that does this job. Trust the endings, not the order.",
+    },
   ],
   chooseFormIntro: [
     { headline: "Ēlige!", body: "Choose the form that fits. The ending gives it away." },
@@ -26,9 +41,7 @@ export const sessionMessages = {
       body: "Each part of a sentence has a job. The ending tells you which.",
     },
   ],
-  listenAndChooseIntro: [
-    { headline: "Audī!", body: "Ears up! Listen, then choose what you heard." },
-  ],
+  listenIntro: [{ headline: "Audī!", body: "Ears up! Listen, then choose what you heard." }],
   correct: [
     { headline: "Euge!", body: "That’s right." },
     { headline: "Rēctē!", body: "Exactly so." },
