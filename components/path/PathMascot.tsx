@@ -1,0 +1,119 @@
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+import { LearnerMascot } from "@/components/learner-mascot";
+import { MessageText, SpeechBubble } from "@/components/speech-bubble";
+import { SPACING } from "@/constants/layout";
+import type { MascotMessage } from "@/domain/mascot";
+import type { MascotText } from "@/locales/mascotText";
+
+import { NODE_SIZE } from "./ChapterNode";
+import { getWideSideSign, MAX_OVERLAY_FONT_SCALE, type PathLayout } from "./pathLayout";
+import { getRoadPoint } from "./roadGeometry";
+
+type PathMascotProps = {
+  layout: PathLayout;
+  message: MascotMessage & MascotText;
+  onMessagePress?: () => void;
+  /** True while he moves from the previous chapter to the current one. */
+  isMoving: boolean;
+  onMoveEnd: () => void;
+};
+
+const MASCOT_SIZE = 116;
+const MAX_BUBBLE_WIDTH = 288;
+const MOVE_DURATION_MS = 1800;
+const HOP_COUNT = 6;
+const HOP_HEIGHT = 16;
+/** The progress values at which he is on the road; at 1 he is beside the node. */
+const ROAD_STOPS = [0, 0.15, 0.3, 0.45, 0.6, 0.75];
+
+/** The mascot and his advice, positioned from the bottom of the current chapter's row. */
+export function PathMascot({
+  layout,
+  message,
+  onMessagePress,
+  isMoving,
+  onMoveEnd,
+}: PathMascotProps): ReactNode {
+  const { currentRow, previousRow = currentRow, width } = layout;
+  const { waypoint } = currentRow;
+  const sideSign = getWideSideSign(layout, currentRow);
+  const centerX = waypoint.x + (sideSign * (NODE_SIZE + MASCOT_SIZE + SPACING.sm)) / 2;
+  const bottom = currentRow.top + currentRow.height - waypoint.y - MASCOT_SIZE / 2;
+  const bubbleWidth = Math.min(MAX_BUBBLE_WIDTH, width - 2 * SPACING.md);
+  const bubbleLeft = Math.max(
+    SPACING.md,
+    Math.min(centerX - bubbleWidth / 2, width - SPACING.md - bubbleWidth)
+  );
+
+  const startY = previousRow.waypoint.y - waypoint.y;
+  const stops = [...ROAD_STOPS, 1];
+  const offsetsX = [
+    ...ROAD_STOPS.map(
+      (stop) => getRoadPoint(layout.waypoints, waypoint.y + startY * (1 - stop)).x - centerX
+    ),
+    0,
+  ];
+
+  const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
+  const progress = useSharedValue(isMoving ? 0 : 1);
+  const handleMoveEnd = useEffectEvent(onMoveEnd);
+  useEffect(() => {
+    if (!isMoving) {
+      return undefined;
+    }
+    progress.set(withTiming(1, { duration: durationMs, easing: Easing.inOut(Easing.sin) }));
+    const timer = setTimeout(() => handleMoveEnd(), durationMs);
+    return () => clearTimeout(timer);
+  }, [isMoving, durationMs, progress]);
+
+  const moveStyle = useAnimatedStyle(() => {
+    const hopY = Math.abs(Math.sin(progress.get() * Math.PI * HOP_COUNT)) * HOP_HEIGHT;
+    return {
+      transform: [
+        { translateX: interpolate(progress.get(), stops, offsetsX) },
+        { translateY: startY * (1 - progress.get()) - hopY },
+      ],
+    };
+  });
+
+  return (
+    <>
+      <Animated.View
+        style={[styles.positioned, { bottom, left: centerX - MASCOT_SIZE / 2 }, moveStyle]}
+      >
+        <LearnerMascot
+          pose={isMoving ? "correct" : message.pose}
+          size={MASCOT_SIZE}
+          isMirrored={sideSign > 0}
+        />
+      </Animated.View>
+      {!isMoving && (
+        <View
+          testID="path-advice"
+          style={[
+            styles.positioned,
+            { bottom: bottom + MASCOT_SIZE - SPACING.xs, left: bubbleLeft, width: bubbleWidth },
+          ]}
+        >
+          <SpeechBubble tail="bottom" tailOffset={centerX - bubbleLeft} onPress={onMessagePress}>
+            <MessageText message={message} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} />
+          </SpeechBubble>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  positioned: { position: "absolute" },
+});

@@ -1,0 +1,58 @@
+import { course } from "@/services/course";
+
+import { createPathLayout } from "../pathLayout";
+import { getRoadPoint, ROAD_WIDTH } from "../roadGeometry";
+import { formatRomanNumeral } from "../romanNumeral";
+import { findSectionInView, getCurrentScrollOffset, getReturnDirection } from "../scrollPosition";
+
+const layout = createPathLayout(course, 9, { width: 320, fontScale: 1 });
+const rows = layout.items.flatMap((item) => item.rows);
+
+test.each([
+  ["chapter", 104],
+  ["section", 13],
+  ["arrival", 1],
+])("has every %s row", (type, expected) => {
+  expect(rows.filter((row) => row.type === type)).toHaveLength(expected);
+});
+
+test("puts the rows from the previous chapter to the current one into one item", () => {
+  const item = layout.items.find((candidate) => candidate.rows.includes(layout.currentRow));
+
+  expect(item.rows.map((row) => row.chapter?.id ?? row.type)).toEqual([8, "section", 9]);
+});
+
+test.each([1, 2, 3, 4, 8, 9, 104])(
+  "keeps the road on a narrow screen at chapter %i",
+  (chapterId) => {
+    const { waypoints } = createPathLayout(course, chapterId, { width: 320, fontScale: 1 });
+    const offsets = Array.from({ length: 1800 }, (_, index) =>
+      Math.abs(getRoadPoint(waypoints, index * 10).x - 160)
+    );
+
+    expect(Math.max(...offsets) + ROAD_WIDTH / 2).toBeLessThan(160);
+  }
+);
+
+test("opens with the current chapter's section in the banner", () => {
+  expect(findSectionInView(layout, getCurrentScrollOffset(layout, 640), 640).town).toBe("Tarentum");
+});
+
+test.each([
+  [-600, "down"],
+  [100, null],
+  [600, "up"],
+])("at %i points from the current chapter the way back is %s", (distance, expected) => {
+  expect(getReturnDirection(layout, getCurrentScrollOffset(layout, 640) + distance, 640)).toBe(
+    expected
+  );
+});
+
+test.each([
+  [4, "IV"],
+  [49, "XLIX"],
+  [88, "LXXXVIII"],
+  [104, "CIV"],
+])("formats %i as %s", (number, expected) => {
+  expect(formatRomanNumeral(number)).toBe(expected);
+});
