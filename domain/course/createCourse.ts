@@ -2,7 +2,9 @@ import { getFormChapterId } from "./formScope";
 import type { ChapterBody, ChapterSummary, Course, CourseSource, Lexicon, Word } from "./types";
 
 function requireFound<Value>(value: Value | undefined, kind: string, id: string | number): Value {
-  if (value === undefined) throw new Error(`The course has no ${kind} with id ${id}`);
+  if (value === undefined) {
+    throw new Error(`The course has no ${kind} with id ${id}`);
+  }
   return value;
 }
 

@@ -21,7 +21,9 @@ export function getFormChapterId(
   word: ScopedWord,
   tags: readonly Tag[]
 ): number {
-  if (word.earlyFormKeys?.includes(getTagKey(tags))) return word.chapterId;
+  if (word.earlyFormKeys?.includes(getTagKey(tags))) {
+    return word.chapterId;
+  }
   let chapterId = word.chapterId;
   for (const rule of formRules) {
     if (rule.chapterId > chapterId && selectsTags(rule, tags) && selectsWord(rule, word)) {

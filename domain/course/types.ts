@@ -81,6 +81,8 @@ export type Word = Lexeme & {
   wordClasses: string[];
   /** `Form.key` of each form that is taught with the word, ahead of its grammar. */
   earlyFormKeys?: string[];
+  /** The id of the word that this entry is a fixed form of: `quis` for quid. */
+  formOf?: string;
   /** A respelling for the audio generator, where the spelling does not settle the sound. */
   pronunciation?: string;
   /** `assets/audio/<3-digit chapter>/<id>.m4a`. */
@@ -133,7 +135,7 @@ export type FormItem = {
 export type Token = {
   /** As written, with any enclitic. A compound form (amātus est, rēs pūblica) is one token. */
   text: string;
-  /** The id of a course word, or else a key of the chapter's `glossary`. */
+  /** A key of the chapter's `glossary`, or else the id of a reached word. */
   wordId: string;
   /** The forms that the token can be in this sentence; `[[]]` for an uninflected word. */
   analyses: Tag[][];
@@ -218,7 +220,7 @@ export type ReadingText = {
   questions: TextQuestion[];
 };
 
-/** A proper name, or a word that a text glosses. Neither is in the word bank. */
+/** A proper name, or a word that a text glosses. Neither is among the reached words. */
 export type GlossaryEntry = {
   lemma: string;
   /** The dictionary entry as shown, such as `Rōma, Rōmae f.`. */
@@ -235,7 +237,7 @@ export type ChapterBody = {
   formItems: FormItem[];
   sentences: AnnotatedSentence[];
   text: ReadingText | null;
-  /** Every entry outside the word bank that a token of this chapter refers to, by `wordId`. */
+  /** Every name and glossed word that a token of this chapter refers to, by `wordId`. */
   glossary: Record<string, GlossaryEntry>;
 };
 
