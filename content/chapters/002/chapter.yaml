@@ -1,0 +1,6 @@
+title: In viā
+topic: Akkusativ | Accusative
+complete: true
+syntax: false
+drills:
+  - noun acc

@@ -1,0 +1,6 @@
+title: Nāvicula
+topic: Ablativ | Ablative
+complete: true
+syntax: false
+drills:
+  - noun abl

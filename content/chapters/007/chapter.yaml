@@ -1,0 +1,7 @@
+title: Cēna
+topic: Genitiv | Genitive
+complete: true
+syntax: false
+drills:
+  - declension-1 gen
+  - declension-2 gen

@@ -1,0 +1,3 @@
+title: Lupus
+topic: Wiederholung | Recap
+complete: true

@@ -1,0 +1,9 @@
+title: Puer et lupus
+topic: i-Konjugation | Fourth conjugation
+complete: false
+syntax: false
+drills:
+  - verb-4 pres 3
+  - verb-4 pres 1
+  - verb-4 pres 2
+  - verb-4 pres imp

@@ -1,0 +1,3 @@
+title: Arīōn et delphīnus
+topic: Wiederholung | Revision
+complete: false

@@ -1,0 +1,7 @@
+title: Narcissus
+topic: Reflexivpronomen | Reflexives
+complete: false
+syntax: true
+drills:
+  - suus
+  - se

@@ -1,0 +1,3 @@
+title: Leō
+topic: Wiederholung | Recap
+complete: false

@@ -1,0 +1,6 @@
+title: In thermīs
+topic: Imperfekt | Imperfect
+complete: false
+syntax: false
+drills:
+  - verb impf

@@ -1,0 +1,7 @@
+title: Sphinx
+topic: Relativer Satzanschluss | Connecting relative
+complete: false
+syntax: true
+drills:
+  - quis
+  - qui

@@ -1,0 +1,3 @@
+title: Cyclōps
+topic: Wiederholung | Recap
+complete: false

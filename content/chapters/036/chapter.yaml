@@ -1,0 +1,6 @@
+title: Dīdō
+topic: Plusquamperfekt | Pluperfect
+complete: false
+syntax: false
+drills:
+  - verb plup

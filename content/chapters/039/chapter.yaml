@@ -1,0 +1,6 @@
+title: Orpheus
+topic: Futur II | Future perfect
+complete: false
+syntax: false
+drills:
+  - verb futp

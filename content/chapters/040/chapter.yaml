@@ -1,0 +1,3 @@
+title: Mīnōtaurus
+topic: Wiederholung | Recap
+complete: false

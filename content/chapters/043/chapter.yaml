@@ -1,0 +1,6 @@
+title: Sub iugum
+topic: PPP, Perfekt Passiv | Perfect passive
+complete: false
+syntax: false
+drills:
+  - verb perf pass

@@ -1,0 +1,3 @@
+title: Hannibal
+topic: Wiederholung | Recap
+complete: false

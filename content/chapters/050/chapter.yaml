@@ -1,0 +1,6 @@
+title: In circō
+topic: Partizip Präsens | Present participle
+complete: false
+syntax: false
+drills:
+  - verb pres ptcp

@@ -1,0 +1,3 @@
+title: Medūsa
+topic: Wiederholung | Recap
+complete: false

@@ -1,0 +1,6 @@
+title: Sōl et ventus
+topic: Komparativ | Comparative
+complete: false
+syntax: false
+drills:
+  - adjective comp

@@ -1,0 +1,6 @@
+title: Ōrnāmenta
+topic: Superlativ | Superlative
+complete: false
+syntax: false
+drills:
+  - adjective superl

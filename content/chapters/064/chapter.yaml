@@ -1,0 +1,3 @@
+title: Hydra
+topic: Wiederholung | Recap
+complete: false

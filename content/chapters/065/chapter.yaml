@@ -1,0 +1,6 @@
+title: Midās
+topic: Konjunktiv Imperfekt | Imperfect subjunctive
+complete: false
+syntax: false
+drills:
+  - verb impf subj

@@ -1,0 +1,6 @@
+title: Pandōra
+topic: Konjunktiv Perfekt | Perfect subjunctive
+complete: false
+syntax: false
+drills:
+  - verb perf subj

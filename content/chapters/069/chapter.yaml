@@ -1,0 +1,6 @@
+title: Sīrēnēs
+topic: Finalsätze | Purpose clauses
+complete: false
+syntax: true
+drills:
+  - verb pres/impf subj

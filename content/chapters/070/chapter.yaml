@@ -1,0 +1,6 @@
+title: Niobē
+topic: Konsekutivsätze | Result clauses
+complete: false
+syntax: true
+drills:
+  - verb pres/impf subj

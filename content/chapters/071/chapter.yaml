@@ -1,0 +1,6 @@
+title: Marius
+topic: cum-Sätze | Clauses with cum
+complete: false
+syntax: true
+drills:
+  - verb impf/plup subj

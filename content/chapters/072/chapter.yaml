@@ -1,0 +1,3 @@
+title: Dracō
+topic: Wiederholung | Recap
+complete: false

@@ -1,0 +1,7 @@
+title: Pȳramus et Thisbē
+topic: Semideponentien | Semi-deponents
+complete: false
+syntax: false
+drills:
+  - semi-deponent perf/plup
+  - deponent ptcp

@@ -1,0 +1,7 @@
+title: Homō molestus
+topic: aliquis, quīdam | aliquis, quīdam
+complete: false
+syntax: false
+drills:
+  - aliquis
+  - quidam

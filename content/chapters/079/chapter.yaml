@@ -1,0 +1,8 @@
+title: Amīcī fīdī
+topic: Indefinitpronomen | Indefinite pronouns
+complete: false
+syntax: false
+drills:
+  - quisque
+  - uterque
+  - quisquam/quicumque

@@ -1,0 +1,3 @@
+title: Pīrātae
+topic: Wiederholung | Recap
+complete: false

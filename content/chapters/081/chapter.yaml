@@ -1,0 +1,7 @@
+title: Rēgulus
+topic: Partizip Futur | Future participle
+complete: false
+syntax: false
+drills:
+  - verb fut ptcp
+  - verb fut inf

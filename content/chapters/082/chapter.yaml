@@ -1,0 +1,6 @@
+title: Dēmosthenēs
+topic: Gerundium | Gerund
+complete: false
+syntax: false
+drills:
+  - verb gerund

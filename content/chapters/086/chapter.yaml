@@ -1,0 +1,6 @@
+title: Diogenēs
+topic: Funktionen des Genitivs | Uses of the genitive
+complete: false
+syntax: true
+drills:
+  - noun gen

@@ -1,0 +1,3 @@
+title: Scylla
+topic: Wiederholung | Recap
+complete: false

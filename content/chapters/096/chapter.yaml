@@ -1,0 +1,3 @@
+title: Cerberus
+topic: Wiederholung | Recap
+complete: false

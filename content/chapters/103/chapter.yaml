@@ -1,0 +1,6 @@
+title: Dē tempore
+topic: Vergleichssätze | Comparison clauses
+complete: false
+syntax: true
+drills:
+  - adjective comp

@@ -1,0 +1,3 @@
+title: Catilīna
+topic: Wiederholung | Recap
+complete: false
