@@ -54,6 +54,7 @@ function getPerfectFormation(present: string, perfect: string): string {
   return isLengthened && !isReduplicated ? "long" : "other";
 }
 
+/** Returns one vowel for each syllable. */
 function getVowels(stem: string): string {
-  return stem.replace(/[^aeiouāēīōū]/g, "");
+  return stem.replace(/ae|au/g, "ā").replace(/[^aeiouāēīōū]/g, "");
 }

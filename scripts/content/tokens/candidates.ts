@@ -76,7 +76,7 @@ export function findCandidates(token: SourceToken, scope: Scope): Candidate[] {
 }
 
 export function getWordIds(candidates: Candidate[]): string[] {
-  return [...new Set(candidates.map(({ word }) => word.id))];
+  return [...new Set(candidates.map(({ word }) => word.id))].sort();
 }
 
 /** Whether `entry` lists the form `base` as a word of its own: quid of quis, bene or melior of bonus. */
