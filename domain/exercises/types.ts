@@ -107,8 +107,8 @@ export type FormPrompt = Readonly<{
   task: FormTask;
   /** The tags to show. An agreement item omits those that its noun determines, which can be all. */
   displayTags: readonly Tag[];
-  /** The paradigm cells that pass, the taught one first. */
-  acceptedTags: readonly (readonly Tag[])[];
+  /** Every form with these tags passes. */
+  tags: readonly Tag[];
 }>;
 
 export type ChooseFormItem = ItemBase & FormPrompt & Choices & Readonly<{ type: "chooseForm" }>;
@@ -138,12 +138,19 @@ export type PhraseAnalysis = Readonly<{
   tags: readonly Tag[];
 }>;
 
+/** In an element item, `object` always means the accusative object. */
+type ElementPrompt = Readonly<{
+  sentence: string;
+  /** Set when the endings alone do not decide the answer; it is then part of the question. */
+  translation: string | null;
+}>;
+
 /** Asks for the element of the phrase at `phraseRange`. */
 export type IdentifyElementItem = ItemBase &
+  ElementPrompt &
   Choices<SentenceElement> &
   Readonly<{
     type: "identifyElement";
-    sentence: string;
     phraseRange: TextRange;
     phrase: PhraseAnalysis;
   }>;
@@ -155,10 +162,10 @@ export type ElementQuery =
 
 /** Asks which words of `sentence` match `query`. */
 export type FindElementItem = ItemBase &
+  ElementPrompt &
   Choices &
   Readonly<{
     type: "findElement";
-    sentence: string;
     query: ElementQuery;
     /** The requested phrase, or the subject of the requested construction. */
     phrase: PhraseAnalysis;

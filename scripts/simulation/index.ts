@@ -1,0 +1,2 @@
+export { getCorrectAnswer, getWrongAnswer } from "./answers";
+export { SimulatedLearner } from "./simulatedLearner";
