@@ -55,6 +55,7 @@ test.each([
   ["CRLF", (text: string) => text.replaceAll("\n", "\r\n")],
   ["a BOM", (text: string) => `\uFEFF${text}`],
   ["decomposed macra", (text: string) => text.normalize("NFD")],
+  ["no-break spaces", (text: string) => text.replaceAll(" ", "\u00A0")],
   ["trailing spaces", (text: string) => text.replaceAll("\n", "  \n")],
 ])("compiles files with %s to the same course", (_, editText) => {
   expect(compileCourse(createReadFile(editText))).toEqual({ course, errors: [] });

@@ -73,6 +73,11 @@ export function validateValue<Data>(
   return result.data;
 }
 
+/** Composes macra, and unifies line endings and no-break spaces. */
+function normalizeText(text: string): string {
+  return text.normalize("NFC").replace(/\r\n?/g, "\n").replaceAll("\u00A0", " ");
+}
+
 function parseYaml(
   text: string,
   reportLine: (line: number, message: string) => void
@@ -80,7 +85,7 @@ function parseYaml(
   const lineCounter = new LineCounter();
   const getLine = (offset: number): number => lineCounter.linePos(offset).line;
   // The failsafe schema keeps meanings such as "no", "true" and "null" as strings.
-  const document = parseDocument(text.normalize("NFC"), {
+  const document = parseDocument(normalizeText(text), {
     schema: "failsafe",
     lineCounter,
     prettyErrors: false,

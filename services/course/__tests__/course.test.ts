@@ -44,3 +44,12 @@ test("introduces the ablative in chapter 6", () => {
 test("names an unknown word id", () => {
   expect(() => course.getWord("pizza")).toThrow("The course has no word with id pizza");
 });
+
+test("has a word for every word id and class that a form rule names", () => {
+  const knownNames = new Set(
+    course.getReachedWords(104).flatMap((word) => [word.id, ...word.wordClasses])
+  );
+  const ruleNames = courseSource.index.formRules.flatMap((rule) => rule.wordTerms.flat());
+
+  expect(ruleNames.filter((name) => !knownNames.has(name))).toEqual([]);
+});
