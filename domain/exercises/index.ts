@@ -2,7 +2,7 @@ export { canSubmitAnswer, checkAnswer, MAX_ANSWER_LENGTH } from "./answers/check
 export { diagnoseAnswer } from "./answers/diagnoseAnswer";
 export { evaluateAnswer } from "./answers/evaluateAnswer";
 export { getWordCardTarget } from "./cards";
-export { type AdaptiveMix, getAdaptiveMix, type MixReason, SESSION_ITEM_COUNT } from "./mix";
+export { type AdaptiveMix, getAdaptiveMix, type MixReason, SKILLS } from "./mix";
 export { applyAnswer, finishSession, type SessionOutcome } from "./progressChanges";
 export { createRandom, pickOne } from "./random";
 export { listPhrases } from "./sentencePhrases";

@@ -219,7 +219,8 @@ export type Diagnosis =
   /** The answer is a form or a meaning of `word`. */
   | { kind: "differentWord"; word: WordSummary }
   | { kind: "wrongElement"; phrase: PhraseAnalysis }
-  | { kind: "wrongTile"; text: string }
+  /** `expected` is the similar tile that was left out, if there is one. */
+  | { kind: "wrongTile"; text: string; expected: string | null }
   | { kind: "missingTiles"; texts: readonly string[] }
   | { kind: "wordOrder"; rule: OrderRule }
   /** The solution, with the letters marked that differ from the answer. */

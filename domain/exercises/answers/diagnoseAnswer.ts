@@ -64,7 +64,7 @@ function diagnoseTypedLatin(course: Course, item: WordTextItem, text: string): D
     ({ form }) => form.spellings[0] === word.lemma && !form.tags.includes("imperative")
   )?.form;
   return (
-    (expected && diagnoseOtherForm(course, item, { text, word, expected, requiresMacra: false })) ??
+    (expected && diagnoseOtherForm(course, item, { text, word, expected })) ??
     diagnoseDifferentWord(course, item, text, word) ??
     diagnoseUnrecognized(text, [word.lemma])
   );
@@ -115,7 +115,13 @@ function diagnoseWrongTile(
     // A compound form (amātus est) has two terms and is tried before its participle.
     const termPairs = terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
     for (const text of [...termPairs, ...terms]) {
-      const attempt = { text, word, expected, requiresMacra: true };
+      const attempt = {
+        text,
+        word,
+        expected,
+        requiresMacra: true,
+        requiresSingleReading: text !== tileText,
+      };
       const diagnosis = diagnoseOtherForm(course, item, attempt);
       if (diagnosis) {
         return diagnosis;

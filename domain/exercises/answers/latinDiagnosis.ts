@@ -8,8 +8,10 @@ import {
   getDisplayTags,
   getInflectionClass,
   normalizeLatin,
+  type Tag,
 } from "@/domain/latin";
 
+import { listDisplayTags } from "../displayTags";
 import { getTagDistance, splitForm } from "../forms";
 import type { Diagnosis, ItemBase } from "../types";
 import { summarizeWord } from "../wordSummary";
@@ -17,32 +19,48 @@ import { summarizeWord } from "../wordSummary";
 /** Added to the tag distance, which is always smaller, to rank analyses. */
 const UNINTRODUCED_FORM_PENALTY = 100;
 
-/**
- * Reads `text` as the form of `word` nearest to `expected`, preferring introduced forms.
- * `requiresMacra` is for a choice or a tile, whose spelling is exact.
- */
+type FormAttempt = Readonly<{
+  text: string;
+  word: Word;
+  expected: Form;
+  /** For a choice or a tile, whose spelling is exact. */
+  requiresMacra?: boolean;
+  /** For a word in a phrase, where the other words can rule out any one of its readings. */
+  requiresSingleReading?: boolean;
+}>;
+
+/** Reads `text` as the form of `word` nearest to `expected`, preferring introduced forms. */
 export function diagnoseOtherForm(
   course: Course,
   { scopeChapterId }: ItemBase,
-  attempt: { text: string; word: Word; expected: Form; requiresMacra: boolean }
+  { text, word, expected, requiresMacra, requiresSingleReading }: FormAttempt
 ): Diagnosis | undefined {
-  const { text, word, expected, requiresMacra } = attempt;
   const getRank = ({ form }: Analysis): number =>
     getTagDistance(form.tags, expected.tags) +
     (course.isFormIntroduced(word, form.tags, scopeChapterId) ? 0 : UNINTRODUCED_FORM_PENALTY);
-  const nearest = analyzeLexemeForm(text, word)
+  const analyses = analyzeLexemeForm(text, word)
     .filter(({ spelling }) => !requiresMacra || normalizeLatin(spelling) === normalizeLatin(text))
-    .sort((left, right) => getRank(left) - getRank(right))
-    .at(0);
+    .sort((left, right) => getRank(left) - getRank(right));
+  const nearest = analyses.at(0);
+  const readingCount = analyses.filter(({ form }) => !form.tags.includes("vocative")).length;
+  if (requiresSingleReading && readingCount > 1) {
+    return undefined;
+  }
   if (!nearest || nearest.form.key === expected.key) {
     return undefined;
   }
+  // A tag that the learner's chapter leaves out is still needed where the two forms differ in it.
+  const displayTags = listDisplayTags(course, word, expected.tags, scopeChapterId);
+  const listTags = (form: Form, other: Form): Tag[] =>
+    getDisplayTags(word, form.tags).filter(
+      (tag) => displayTags.includes(tag) || !other.tags.includes(tag)
+    );
   return {
     kind: "otherForm",
     given: nearest.spelling,
-    givenTags: getDisplayTags(word, nearest.form.tags),
+    givenTags: listTags(nearest.form, expected),
     expected: splitForm(expected),
-    expectedTags: getDisplayTags(word, expected.tags),
+    expectedTags: listTags(expected, nearest.form),
   };
 }
 

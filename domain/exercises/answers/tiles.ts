@@ -4,6 +4,16 @@ import { findViolatedOrderRule } from "./tileOrder";
 
 type TileError = Extract<Diagnosis, { kind: "wrongTile" | "missingTiles" | "wordOrder" }>;
 
+/** True if the tiles have the same number of words and each pair starts with the same two letters. */
+function isSimilarTile(first: string, second: string): boolean {
+  const abbreviate = (text: string): string =>
+    text
+      .split(" ")
+      .map((term) => term.slice(0, 2))
+      .join(" ");
+  return abbreviate(first) === abbreviate(second);
+}
+
 /** Returns undefined if the tiles with `tileIds` form a correct sentence. */
 export function findTileError(
   { tiles, clauses }: BuildSentenceItem,
@@ -11,12 +21,19 @@ export function findTileError(
 ): TileError | undefined {
   const texts = tileIds.flatMap((tileId) => tiles.find(({ id }) => id === tileId)?.text ?? []);
   const missingTexts = listPhrases(clauses).map(({ text }) => text);
+  const surplusTexts: string[] = [];
   for (const text of texts) {
     const index = missingTexts.indexOf(text);
     if (index === -1) {
-      return { kind: "wrongTile", text };
+      surplusTexts.push(text);
+    } else {
+      missingTexts.splice(index, 1);
     }
-    missingTexts.splice(index, 1);
+  }
+  if (surplusTexts.length > 0) {
+    const [text] = surplusTexts;
+    const expected = missingTexts.find((missingText) => isSimilarTile(missingText, text)) ?? null;
+    return { kind: "wrongTile", text, expected };
   }
   if (missingTexts.length > 0) {
     return { kind: "missingTiles", texts: missingTexts };

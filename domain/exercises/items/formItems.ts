@@ -1,8 +1,9 @@
 import type { FormItem, Word } from "@/domain/course";
-import { CASES, type Form, GENDERS, getDisplayTags, NUMBERS, type Tag } from "@/domain/latin";
+import { CASES, type Form, GENDERS, NUMBERS, type Tag } from "@/domain/latin";
 import type { AnswerMode } from "@/domain/progress";
 
 import { getCardClass, getFormCardTarget, getPartsCardTarget } from "../cards";
+import { listDisplayTags } from "../displayTags";
 import { getForm, splitForm } from "../forms";
 import type { PrincipalPart } from "../principalParts";
 import type { ChooseFormItem, Hint, TypeFormItem } from "../types";
@@ -22,7 +23,7 @@ type FormItemBase = Omit<TypeFormItem, "type" | "card" | "target" | "hint" | "ta
 const AGREEMENT_TAGS: readonly Tag[] = [...CASES, ...NUMBERS, ...GENDERS];
 
 function createBase(
-  { language, scopeChapterId }: ItemContext,
+  { course, language, scopeChapterId }: ItemContext,
   word: Word,
   form: Form,
   tags: readonly Tag[]
@@ -37,7 +38,7 @@ function createBase(
     lemma: word.lemma,
     meaning,
     tags,
-    displayTags: getDisplayTags(word, tags),
+    displayTags: listDisplayTags(course, word, tags, scopeChapterId),
     solution: {
       text,
       endingRange: form.stem && form.ending ? [form.stem.length, text.length] : null,

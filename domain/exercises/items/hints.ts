@@ -11,16 +11,19 @@ export function createEliminationHint(item: {
   return { kind: "removeChoices", choices: distractors.sort().slice(1) };
 }
 
-/** Reveals at most half of the letters. */
-export function createInitialLettersHint(solution: string): Hint {
-  const letters = solution.replace(/[\s!?.,…'’-]/g, "");
-  const prefixLength = Math.min(MAX_PREFIX_LENGTH, Math.floor(letters.length / 2));
-  return {
-    kind: "initialLetters",
-    prefix: solution
-      .replace(/^[\s-]+/, "")
-      .slice(0, prefixLength)
-      .trim(),
-    letterCount: letters.length,
-  };
+/** Reveals at most half of the letters, and never a prefix that `isAnswer` accepts. */
+export function createInitialLettersHint(
+  solution: string,
+  isAnswer: (text: string) => boolean = () => false
+): Hint {
+  const letterCount = solution.replace(/[\s!?.,…'’-]/g, "").length;
+  const prefixLength = Math.min(MAX_PREFIX_LENGTH, Math.floor(letterCount / 2));
+  let prefix = solution
+    .replace(/^[\s-]+/, "")
+    .slice(0, prefixLength)
+    .trim();
+  while (prefix !== "" && isAnswer(prefix)) {
+    prefix = prefix.slice(0, -1);
+  }
+  return { kind: "initialLetters", prefix, letterCount };
 }

@@ -13,7 +13,7 @@ export function getHeadToken(phrase: Phrase): Token {
 function listDecidingTags({ analyses }: Token): Tag[] {
   const isCertain = (tag: Tag): boolean => analyses.every((tags) => tags.includes(tag));
   const tags = DECIDING_TAGS.filter(isCertain);
-  return tags.length === 0 ? [] : [...tags, ...NUMBERS.filter(isCertain)];
+  return PERSONS.some(isCertain) ? [...tags, ...NUMBERS.filter(isCertain)] : tags;
 }
 
 function splitToken(course: Course, token: Token): SplitForm {

@@ -5,21 +5,28 @@ import { sharesMeaning } from "../meanings";
 import { shuffleValues } from "../random";
 import { listClassWords, listHomographs } from "../wordIndex";
 import { MAX_DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from "./choices";
-import type { ItemContext } from "./itemContext";
+import { isWordFamiliar, type ItemContext } from "./itemContext";
 
 /** Distractors are taught near the target, so that a new word does not stand out among old ones. */
 const NEIGHBOR_COUNT = 20;
 
 const CONTENT_PARTS_OF_SPEECH: readonly PartOfSpeech[] = ["noun", "verb", "adjective"];
 
-/** `words` is in course order and contains `word`. */
+/** `words` is in course order and contains `word`. Words that the learner has not met come last. */
 function listNeighbors(context: ItemContext, word: Word, words: readonly Word[]): Word[] {
   const index = words.indexOf(word);
   const neighbors = words
     .slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT / 2)
     .filter((neighbor) => neighbor.chapterId <= context.scopeChapterId)
     .slice(-NEIGHBOR_COUNT);
-  return shuffleValues(neighbors, context.random);
+  const set = context.course
+    .getChapter(word.chapterId)
+    .sets.find(({ wordIds }) => wordIds.includes(word.id));
+  const getRank = (neighbor: Word): number =>
+    isWordFamiliar(context, neighbor) || set?.wordIds.includes(neighbor.id) ? 0 : 1;
+  return shuffleValues(neighbors, context.random).sort(
+    (left, right) => getRank(left) - getRank(right)
+  );
 }
 
 /** A meaning shared in either language marks near-synonyms in both. */

@@ -1,8 +1,9 @@
 import type { Word } from "@/domain/course";
 import type { AnswerMode } from "@/domain/progress";
 
+import { checkTypedLatin } from "../answers/typedLatin";
 import { getWordCardTarget } from "../cards";
-import { removeBrackets } from "../meanings";
+import { hasMeaning, normalizeMeaning, removeBrackets } from "../meanings";
 import { pickOne } from "../random";
 import type { ItemBase, WordChoiceItem, WordSummary, WordTextItem } from "../types";
 import { summarizeWord } from "../wordSummary";
@@ -62,10 +63,14 @@ export function createWordTextItem(
 ): WordTextItem {
   const isIntoLatin = type === "typeLatin";
   const solution = isIntoLatin ? word.lemma : removeBrackets(word.meanings[context.language][0]);
+  const isAnswer = (text: string): boolean =>
+    isIntoLatin
+      ? checkTypedLatin(context.course, word, text, context.language).isCorrect
+      : hasMeaning(word, normalizeMeaning(text, context.language).key, context.language);
   return {
     ...createBase(context, word, isIntoLatin),
     type,
-    hint: createInitialLettersHint(solution),
+    hint: createInitialLettersHint(solution, isAnswer),
   };
 }
 
