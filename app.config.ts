@@ -47,7 +47,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-foreground.png",
       monochromeImage: "./assets/images/adaptive-monochrome.png",
-      backgroundColor: "#B5432E",
+      backgroundColor: "#2B6683",
     },
   },
   plugins: [

@@ -8,7 +8,7 @@ import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
 type ListRowProps = {
-  title: string;
+  title?: string;
   titleColor?: ColorName;
   subtitle?: string;
   value?: string;
@@ -18,6 +18,7 @@ type ListRowProps = {
   /** Shown below the title and subtitle. */
   children?: ReactNode;
   accessibilityLabel?: string;
+  isExpanded?: boolean;
   onPress?: () => void;
 };
 
@@ -30,6 +31,7 @@ export function ListRow({
   trailing,
   children,
   accessibilityLabel,
+  isExpanded,
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
@@ -37,9 +39,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.body}>
-        <Text variant="headline" color={titleColor}>
-          {title}
-        </Text>
+        {title && (
+          <Text variant="headline" color={titleColor}>
+            {title}
+          </Text>
+        )}
         {subtitle && (
           <Text variant="callout" color="textMuted">
             {subtitle}
@@ -52,7 +56,10 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing ?? (onPress && <Icon name="chevronRight" size={18} color="textMuted" />)}
+      {trailing ??
+        (onPress && (
+          <Icon name={isExpanded ? "chevronDown" : "chevronRight"} size={18} color="textMuted" />
+        ))}
     </>
   );
 
@@ -63,6 +70,7 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-expanded={isExpanded}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.divider }]}
     >

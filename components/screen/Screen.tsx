@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,7 +9,8 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import type { ColorName } from "@/constants/colors";
+import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -17,6 +18,9 @@ type ScreenProps = {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  footerColor?: ColorName;
+  /** Keeps the end of the content in view, so that the keyboard never covers a field there. */
+  keepsEndVisible?: boolean;
   /** Pass false when `children` holds its own list; the caller then applies margins and the bottom inset. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -26,6 +30,8 @@ type ScreenProps = {
 export function Screen({
   header,
   footer,
+  footerColor = "background",
+  keepsEndVisible = false,
   isScrollable = true,
   contentStyle,
   children,
@@ -33,7 +39,14 @@ export function Screen({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const scrollViewRef = useRef<ScrollView>(null);
   const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
+
+  function handleResize(): void {
+    if (keepsEndVisible) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <KeyboardAvoidingView
@@ -44,6 +57,9 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={handleResize}
+          onContentSizeChange={handleResize}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
         >
@@ -52,7 +68,11 @@ export function Screen({
       ) : (
         <View style={[styles.screen, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, bottomPadding, { backgroundColor: colors[footerColor] }]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -65,5 +85,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.md,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  footer: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+  },
 });

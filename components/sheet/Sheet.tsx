@@ -9,10 +9,16 @@ import { Text } from "@/components/text";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { IsBottomInsetAppliedContext } from "@/hooks/useBottomInset";
 
-type SheetProps = { title: string; isVisible: boolean; onClose: () => void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** The system page sheet on iOS and a full-screen dialog on Android. */
-export function Sheet({ title, isVisible, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, isVisible, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const header = (
     <View style={styles.header}>
@@ -33,7 +39,9 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
     >
       <SafeAreaProvider>
         <IsBottomInsetAppliedContext value={false}>
-          <Screen header={header}>{children}</Screen>
+          <Screen header={header} footer={footer}>
+            {children}
+          </Screen>
         </IsBottomInsetAppliedContext>
       </SafeAreaProvider>
     </Modal>

@@ -1,2 +1,3 @@
+export { ChoiceList } from "./ChoiceList";
 export { Tile, type TileState } from "./Tile";
 export { TileGroup } from "./TileGroup";

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { SpeechBubble } from "@/components/speech-bubble";
+import { SPACING } from "@/constants/layout";
+import type { MascotPose } from "@/domain/mascot";
+
+import { LearnerMascot } from "./LearnerMascot";
+
+type MascotRowProps = { pose: MascotPose; onPress?: () => void; children: ReactNode };
+
+const MAX_MASCOT_SIZE = 116;
+const MASCOT_WIDTH_FRACTION = 0.28;
+
+/** The mascot with a speech bubble to his right. */
+export function MascotRow({ pose, onPress, children }: MascotRowProps): ReactNode {
+  const { width } = useWindowDimensions();
+
+  return (
+    <View style={styles.row}>
+      <LearnerMascot pose={pose} size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_FRACTION)} />
+      <View style={styles.bubble}>
+        <SpeechBubble tail="left" onPress={onPress}>
+          {children}
+        </SpeechBubble>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  bubble: { flex: 1 },
+});

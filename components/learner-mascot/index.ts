@@ -1,0 +1,2 @@
+export { LearnerMascot } from "./LearnerMascot";
+export { MascotRow } from "./MascotRow";

@@ -1,0 +1,2 @@
+export { StateMessage } from "./StateMessage";
+export { UnavailableScreen } from "./UnavailableScreen";

@@ -1,0 +1,2 @@
+export { NativeTabNavigator } from "./NativeTabNavigator";
+export { TABS } from "./tabs";

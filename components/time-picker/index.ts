@@ -1,0 +1,1 @@
+export { NativeTimePicker, type TimePickerProps } from "./NativeTimePicker";

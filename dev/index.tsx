@@ -1,0 +1,17 @@
+import "@expo/metro-runtime";
+
+import { Platform } from "react-native";
+
+import { registerApp } from "@/registerApp";
+import { createDeviceServices } from "@/services/createDeviceServices";
+
+import { registerBrowserPreview } from "./browser/registerBrowserPreview";
+import { applyScenario } from "./scenarios/applyScenario";
+
+const deviceServices = createDeviceServices();
+
+if (Platform.OS === "web") {
+  registerBrowserPreview(deviceServices);
+} else {
+  registerApp(applyScenario(deviceServices, process.env.EXPO_PUBLIC_SCENARIO));
+}

@@ -1,0 +1,7 @@
+import "@expo/metro-runtime";
+
+import { createDeviceServices } from "@/services/createDeviceServices";
+
+import { registerApp } from "./registerApp";
+
+registerApp(createDeviceServices());

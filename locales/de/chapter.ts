@@ -1,0 +1,23 @@
+export const chapter = {
+  unlockGoal: "Bei {{pct}}\u00A0% öffnet sich Kapitel {{chapterId}}",
+  mastered: "Gemeistert. Kapitel {{chapterId}} ist offen.",
+  grammar: "Grammatik",
+  examples: "Beispiele",
+  exercises: "Übungen",
+  set: "Set {{setNumber}}",
+  startSet: "Mit Set {{setNumber}} beginnen",
+  continueSet: "Weiter mit Set {{setNumber}}",
+  toExercises: "Auf zu Set {{setNumber}}",
+  newWords: "{{wordCount}} neue Wörter",
+  wordsTitle: "Wörter aus Kapitel {{chapterId}}",
+  readText: "Text lesen",
+  testTitle: "Kannst du das schon?",
+  testNote: "Zum Kapiteltest: 8 von 10, ohne Hilfe",
+  boss: {
+    goal: "Bosskampf: {{passCount}} von {{itemCount}} richtig, ohne Hilfe",
+    passed: "Diesen Kampf hast du gewonnen.",
+    start: "Kampf beginnen",
+    again: "Noch einmal kämpfen",
+    practise: "Vorher trainieren",
+  },
+};

@@ -1,0 +1,26 @@
+export const review = {
+  title: "Training",
+  dueToday: "heute fällig",
+  counts: {
+    vocab_one: "1\u00A0Wort",
+    vocab_other: "{{count}}\u00A0Wörter",
+    form_one: "1\u00A0Form",
+    form_other: "{{count}}\u00A0Formen",
+    syntax_one: "1\u00A0Satz",
+    syntax_other: "{{count}}\u00A0Sätze",
+  },
+  start: "Wiederholung starten",
+  target:
+    "Du musst nicht alle schaffen. {{targetCount}} sind ein gutes Ziel für heute; {{reviewedCount}} hast du schon.",
+  targetMet: "Die {{targetCount}} für heute hast du geschafft. Der Rest kann bis morgen warten.",
+  noCards: "Mach eine Übung, dann warten ihre Wörter am nächsten Tag hier.",
+  nextTomorrow: "Die nächste Wiederholung ist morgen.",
+  nextOn: "Die nächste Wiederholung ist am {{date}}.",
+  datePattern: "EEEE, d. MMMM",
+  practise: "Trotzdem üben",
+  toPath: "Zum Weg",
+  accuracy: "Richtig in den letzten 50 Antworten",
+  skills: { vocab: "Wörter", form: "Formen" },
+  forecast: "Demnächst",
+  today: "Heute",
+};

@@ -1,0 +1,18 @@
+export const summary = {
+  score: "{{correct}} von {{total}} richtig",
+  goalReached: "Tagesziel erreicht",
+  xp: "XP",
+  bones: "Knochen",
+  streak: "Serie",
+  mastery: "Kapitel {{chapterId}}",
+  nextLocked: "Kapitel {{chapterId}} öffnet sich bei {{pct}}\u00A0%.",
+  nextOpen: "Kapitel {{chapterId}} ist offen.",
+  nextChapter: "Auf zu Kapitel {{chapterId}}",
+  nextTest: "Zum Test von Kapitel {{chapterId}}",
+  bossWon: "Besiegt!",
+  bossLost_one: "Nur ein Treffer hat gefehlt.",
+  bossLost_other: "{{count}} Treffer haben gefehlt.",
+  mistakes: "Einen zweiten Blick wert",
+  replay: "Diese Aufgaben wiederholen",
+  replayNote: "Nur zur Übung, ohne Wertung",
+};

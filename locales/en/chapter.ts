@@ -1,0 +1,23 @@
+export const chapter = {
+  unlockGoal: "Reach {{pct}}% to open chapter {{chapterId}}",
+  mastered: "Mastered. Chapter {{chapterId}} is open.",
+  grammar: "Grammar",
+  examples: "Examples",
+  exercises: "Exercises",
+  set: "Set {{setNumber}}",
+  startSet: "Start with set {{setNumber}}",
+  continueSet: "Continue with set {{setNumber}}",
+  toExercises: "On to set {{setNumber}}",
+  newWords: "{{wordCount}} new words",
+  wordsTitle: "Words of chapter {{chapterId}}",
+  readText: "Read text",
+  testTitle: "Know this already?",
+  testNote: "Take the chapter test: 8 of 10, no help",
+  boss: {
+    goal: "Boss battle: {{passCount}} of {{itemCount}} right, without help",
+    passed: "You won this battle.",
+    start: "Start the battle",
+    again: "Fight again",
+    practise: "Train first",
+  },
+};

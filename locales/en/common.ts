@@ -1,0 +1,35 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  continue: "Continue",
+  retry: "Retry",
+  save: "Save",
+  progress: "Progress",
+  xp: "{{xp, number}} XP",
+  percent: "{{pct}}%",
+  chapter: "Chapter {{chapterId}}",
+  tabs: { index: "Path", review: "Review", words: "Words", league: "League", profile: "Profile" },
+  ranks: {
+    discipulus: "Discipulus",
+    tiro: "Tiro",
+    miles: "Miles",
+    centurio: "Centurio",
+    magister: "Magister",
+  },
+  loadError: {
+    title: "I can’t open your progress",
+    unavailable: "The phone’s storage didn’t answer. Nothing has been changed, so let’s try again.",
+    corrupt: "Part of the saved data can’t be read. Nothing has been changed or deleted.",
+    newerFormat: "It was saved by a newer Passus. Update the app and everything will be there.",
+  },
+  saveError: "Not saved yet. Is the phone’s storage full? Keep Passus open and try again.",
+  crash: {
+    title: "Ēheu! I tripped.",
+    message: "Something went wrong here. Your saved progress is safe.",
+  },
+  unavailable: {
+    title: "This way is closed",
+    message: "This page doesn’t exist, or we haven’t reached it yet.",
+  },
+};

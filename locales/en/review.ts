@@ -1,0 +1,26 @@
+export const review = {
+  title: "Review",
+  dueToday: "due today",
+  counts: {
+    vocab_one: "1\u00A0word",
+    vocab_other: "{{count}}\u00A0words",
+    form_one: "1\u00A0form",
+    form_other: "{{count}}\u00A0forms",
+    syntax_one: "1\u00A0sentence",
+    syntax_other: "{{count}}\u00A0sentences",
+  },
+  start: "Start review",
+  target:
+    "No need to do them all. {{targetCount}} is a good target for today; you’ve done {{reviewedCount}}.",
+  targetMet: "You’ve done today’s {{targetCount}}. The rest can wait until tomorrow.",
+  noCards: "Finish a lesson, and its words come back here the next day.",
+  nextTomorrow: "Your next review is tomorrow.",
+  nextOn: "Your next review is on {{date}}.",
+  datePattern: "EEEE d MMMM",
+  practise: "Practise anyway",
+  toPath: "Go to the path",
+  accuracy: "Right in your last 50 answers",
+  skills: { vocab: "Words", form: "Forms" },
+  forecast: "Coming up",
+  today: "Today",
+};

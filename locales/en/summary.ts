@@ -1,0 +1,18 @@
+export const summary = {
+  score: "{{correct}} of {{total}} right",
+  goalReached: "Daily goal reached",
+  xp: "XP",
+  bones: "Bones",
+  streak: "Streak",
+  mastery: "Chapter {{chapterId}} mastery",
+  nextLocked: "Chapter {{chapterId}} opens at {{pct}}%.",
+  nextOpen: "Chapter {{chapterId}} is open.",
+  nextChapter: "On to chapter {{chapterId}}",
+  nextTest: "Take the chapter {{chapterId}} test",
+  bossWon: "Defeated!",
+  bossLost_one: "Just one hit short.",
+  bossLost_other: "{{count}} hits short.",
+  mistakes: "Worth another look",
+  replay: "Try these again",
+  replayNote: "Just for practice, without a score",
+};

@@ -1,0 +1,31 @@
+import type { i18n } from "i18next";
+
+import {
+  CASES,
+  DEGREES,
+  GENDERS,
+  MOODS,
+  NUMBERS,
+  PERSONS,
+  type Tag,
+  TENSES,
+  VOICES,
+} from "@/domain/latin";
+
+/**
+ * Returns the labels of `tags` in the order used at school: "3. Person Plural Indikativ Perfekt
+ * Aktiv" in German, and "3rd person plural perfect indicative active" in English.
+ */
+export function getTagLabels(tags: readonly Tag[], { t, language }: i18n): string[] {
+  const verbTags =
+    language === "de" ? [...MOODS, ...TENSES, ...VOICES] : [...TENSES, ...MOODS, ...VOICES];
+  const isFinite = PERSONS.some((person) => tags.includes(person));
+  const order: Tag[] = isFinite
+    ? [...PERSONS, ...NUMBERS, ...verbTags, ...GENDERS]
+    : [...verbTags, "adverb", ...DEGREES, ...CASES, ...NUMBERS, ...GENDERS];
+  return order.filter((tag) => tags.includes(tag)).map((tag) => t(`grammar.tags.${tag}`));
+}
+
+export function formatTags(tags: readonly Tag[], translator: i18n): string {
+  return getTagLabels(tags, translator).join(" ");
+}

@@ -1,0 +1,3 @@
+export type HapticPattern = "selection" | "success" | "error";
+
+export type Haptics = { playPattern: (pattern: HapticPattern) => void };

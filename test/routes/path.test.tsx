@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+import { createDevice, renderApp } from "../renderApp";
+
+function pressChapter(chapterId) {
+  fireEvent.press(screen.getByTestId(`chapter-node-${chapterId}`));
+}
+
+test("shows the streak, bones, rank and today's XP", async () => {
+  await renderApp(await createDevice({ chapterId: 2, streakDays: 3, todayXp: 10 }));
+
+  expect(screen.getByLabelText("Streak: 3 days")).toBeOnTheScreen();
+  expect(screen.getByLabelText("7 bones")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Rank: Discipulus")).toBeOnTheScreen();
+  expect(screen.getByText("10 / 20 XP")).toBeOnTheScreen();
+});
+
+test("marks chapters as mastered, open or locked", async () => {
+  await renderApp(await createDevice({ chapterId: 7, masteryPct: 50 }));
+
+  expect(screen.getByRole("button", { name: /^Chapter 6, .*, mastered$/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Chapter 7, .*, open, 50%$/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: /^Chapter 8, .*, Boss battle, locked$/ })
+  ).toBeOnTheScreen();
+});
+
+test("opens at the current chapter with at most 25 nodes mounted", async () => {
+  await renderApp(await createDevice({ chapterId: 60 }));
+
+  expect(screen.getByTestId("chapter-node-60")).toBeOnTheScreen();
+  expect(screen.getAllByTestId(/^chapter-node-/).length).toBeLessThanOrEqual(25);
+});
+
+test("says what opens a locked chapter", async () => {
+  await renderApp(await createDevice({ chapterId: 1 }));
+  pressChapter(2);
+
+  expect(screen.getByText("Chapter 2 opens when you reach 80% in chapter 1.")).toBeOnTheScreen();
+});
+
+test("says that a chapter is not written yet", async () => {
+  const device = await createDevice({ chapterId: 2 });
+  const chapters = device.course.chapters.map((chapter) => ({
+    ...chapter,
+    isComplete: chapter.id < 2,
+  }));
+  await renderApp({ ...device, course: { ...device.course, chapters } });
+  pressChapter(2);
+
+  expect(screen.getByText(/^Chapter 2 isn’t written yet/)).toBeOnTheScreen();
+});
+
+test("offers the due reviews as a button", async () => {
+  await renderApp(await createDevice({ chapterId: 4, dueCardCount: 23 }));
+
+  expect(within(screen.getByTestId("path-advice")).getByRole("button")).toHaveTextContent(/23/);
+});
+
+test("offers the unread text of the chapter just mastered", async () => {
+  await renderApp(await createDevice({ chapterId: 9 }));
+
+  expect(screen.getByTestId("path-advice")).toHaveTextContent(/chapter 8/i);
+});
+
+test("offers a way back after scrolling away from the current chapter", async () => {
+  await renderApp(await createDevice({ chapterId: 1 }));
+  fireEvent.scroll(screen.getByTestId("path-list"), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 3000 },
+      contentSize: { width: 390, height: 17000 },
+      layoutMeasurement: { width: 390, height: 700 },
+    },
+  });
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByRole("button", { name: "Back to your station" })).toBeOnTheScreen();
+});
