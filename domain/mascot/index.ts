@@ -1,3 +1,4 @@
+export { createAnswerContext } from "./answerContext";
 export { ENTRY_GESTURES, TAP_GESTURES, type MascotGesture } from "./gestures";
 export {
   getTapReaction,

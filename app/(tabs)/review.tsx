@@ -1,0 +1,1 @@
+export { ReviewOverview as default } from "@/components/review";

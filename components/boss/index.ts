@@ -1,0 +1,3 @@
+export { BattleMeter } from "./BattleMeter";
+export { BossCard } from "./BossCard";
+export { BossHeader } from "./BossHeader";

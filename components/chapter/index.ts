@@ -1,0 +1,3 @@
+export { BossChapter } from "./BossChapter";
+export { ChapterWords } from "./ChapterWords";
+export { LessonChapter } from "./LessonChapter";

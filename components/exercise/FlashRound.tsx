@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/screen";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { SessionState } from "@/stores/sessionStore";
+
+import { AnswerInput } from "./AnswerInput";
+import { FlashHeader } from "./FlashHeader";
+import { ItemPrompt } from "./ItemPrompt";
+
+type FlashRoundProps = { state: SessionState };
+
+/** A wrong answer stays longer, so that its correction can be read and guessing does not pay. */
+const RESULT_DURATIONS_MS = { correct: 300, incorrect: 1400 };
+
+export function FlashRound({ state }: FlashRoundProps): ReactNode {
+  const { t } = useTranslation();
+  const { session, itemIndex, answeredItems, summary, advanceItem } = state;
+  const item = session.items[itemIndex];
+  const answeredItem = answeredItems.at(itemIndex);
+  const result = answeredItem && (answeredItem.isCorrect ? "correct" : "incorrect");
+  useAnnouncement(
+    result && t(`exercise.announcements.${result}`, { solution: item.solution.text })
+  );
+
+  useEffect(() => {
+    if (!result) {
+      return undefined;
+    }
+    const timer = setTimeout(advanceItem, RESULT_DURATIONS_MS[result]);
+    return () => clearTimeout(timer);
+  }, [result, advanceItem]);
+
+  const score = answeredItems.filter(({ isCorrect }) => isCorrect).length;
+  return (
+    <Screen
+      header={
+        <FlashHeader
+          startedAt={session.startedAt}
+          score={score}
+          onTimeout={state.completeSession}
+        />
+      }
+    >
+      <ItemPrompt item={item} hasMascot reactionPose={result} />
+      <AnswerInput
+        item={item}
+        draft={answeredItem?.answer ?? null}
+        answeredItem={answeredItem}
+        onChange={(answer) => state.submitAnswer(answer, false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { ExerciseSession } from "./ExerciseSession";
+export { parseSessionParams, type SessionParams } from "./parseSessionParams";

@@ -1,0 +1,45 @@
+import { useRouter } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/button";
+import { BackHeader, Screen } from "@/components/screen";
+import type { ChapterSummary } from "@/domain/course";
+import { markGrammarSeen } from "@/domain/progress";
+import { useProgressStore } from "@/hooks/useProgressStore";
+import { useServices } from "@/hooks/useServices";
+
+import { GrammarUnitView } from "./GrammarUnitView";
+
+type GrammarScreenProps = {
+  chapter: ChapterSummary;
+  /** The set that the learner was about to start. */
+  setId?: string;
+};
+
+export function GrammarScreen({ chapter, setId }: GrammarScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const chapterId = chapter.id;
+  const { grammarUnits } = useServices().course.getChapterBody(chapterId);
+  const editProgress = useProgressStore((state) => state.editProgress);
+  const setNumber = chapter.sets.findIndex((set) => set.id === setId) + 1;
+  const footer = setNumber > 0 && (
+    <Button
+      label={t("chapter.toExercises", { setNumber })}
+      onPress={() => router.replace(`/exercise?kind=lesson&chapterId=${chapterId}&setId=${setId}`)}
+    />
+  );
+
+  useEffect(() => {
+    editProgress((progress, { now }) => markGrammarSeen(progress, chapterId, now));
+  }, [chapterId, editProgress]);
+
+  return (
+    <Screen header={<BackHeader title={t("common.chapter", { chapterId })} />} footer={footer}>
+      {grammarUnits.map((unit) => (
+        <GrammarUnitView key={unit.id} unit={unit} />
+      ))}
+    </Screen>
+  );
+}

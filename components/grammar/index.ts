@@ -1,0 +1,1 @@
+export { GrammarScreen } from "./GrammarScreen";

@@ -1,0 +1,1 @@
+export { ReviewOverview } from "./ReviewOverview";

@@ -1,0 +1,1 @@
+export { createSessionSummary, type SessionSummary } from "./createSessionSummary";
