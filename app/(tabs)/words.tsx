@@ -1,0 +1,1 @@
+export { WordBank as default } from "@/components/word-bank";

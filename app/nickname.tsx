@@ -1,0 +1,1 @@
+export { NicknameForm as default } from "@/components/settings";

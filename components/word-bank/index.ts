@@ -1,0 +1,2 @@
+export { WordBank } from "./WordBank";
+export { WordDetail } from "./WordDetail";

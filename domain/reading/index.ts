@@ -1,0 +1,2 @@
+export { finishReading } from "./finishReading";
+export { getGloss } from "./getGloss";

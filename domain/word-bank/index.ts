@@ -1,0 +1,2 @@
+export { createFormTables, type FormTable } from "./formTables";
+export { createWordSearch, MAX_QUERY_LENGTH } from "./wordSearch";
