@@ -84,6 +84,7 @@ describe("adverbs", () => {
   test.each([
     ["longus, longa, longum", ["longē", "longius", "longissimē"]],
     ["celer, celeris, celere", ["celeriter", "celerius", "celerrimē"]],
+    ["fortis, forte", ["fortiter", "fortius", "fortissimē"]],
     ["prūdēns, prūdentis", ["prūdenter", "prūdentius", "prūdentissimē"]],
     ["audāx, audācis", ["audācter", "audācius", "audācissimē"]],
     ["facilis, facile", ["facile", "facilius", "facillimē"]],

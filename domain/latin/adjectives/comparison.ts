@@ -54,7 +54,7 @@ function createAdverbBlock(lemma: string, { inflectionClass, stem }: Declension)
   if (inflectionClass.startsWith("adjective-1-2")) {
     return { stem, table: ADVERB_TABLES.firstSecond };
   }
-  return { stem, table: /[nr]t$/.test(stem) ? ADVERB_TABLES.thirdAfterT : ADVERB_TABLES.third };
+  return { stem, table: /(nt|ert)$/.test(stem) ? ADVERB_TABLES.thirdAfterT : ADVERB_TABLES.third };
 }
 
 function createComparativeBlock(lemma: string, stem: string): Block {

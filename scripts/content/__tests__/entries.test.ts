@@ -78,6 +78,7 @@ test("rejects an early form that the word does not have", () => {
 
 test.each([
   ["amāre, amō, amāvī", "perfect-v"],
+  ["servāre, servō, servāvī", "perfect-v"],
   ["monēre, moneō, monuī", "perfect-u"],
   ["regere, regō, rēxī", "perfect-s"],
   ["movēre, moveō, mōvī", "perfect-long"],

@@ -52,6 +52,11 @@ test.each([
   ],
   ["a word with -ne", "[V Vidēsne] [O rosam]?", ["leading", "free"]],
   ["a relative", "[V Videō] {rel [O quem] [V amās]}.", ["free", "leading", "free"]],
+  [
+    "a connecting relative",
+    "{sub [O Quem] [C cum] [V videam]}, [V amō].",
+    ["leading", "leading", "free", "free"],
+  ],
   ["enim", "[S Puer] [C enim] [V amat].", ["free", "postpositive", "free"]],
 ])("derives the position of %s", (_, text, expected) => {
   expect(compileLine(text).phrases.map(({ position }) => position)).toEqual(expected);
@@ -66,6 +71,12 @@ test("narrows a subject to the nominative", () => {
 test("narrows the subject of an ablative absolute to the ablative", () => {
   expect(compileLine("{abs [S Rosīs] [V vīsīs]} [V amat].").phrases[0].tokens[0].analyses).toEqual([
     ["ablative", "plural"],
+  ]);
+});
+
+test("reads a historic infinitive as no finite form", () => {
+  expect(compileLine("[S Puer] [V amāre].").phrases[1].tokens[0].analyses).toEqual([
+    ["present", "infinitive", "active"],
   ]);
 });
 

@@ -6,6 +6,7 @@ import {
   type Lexeme,
   PARTS_OF_SPEECH,
   REGULAR_INFLECTION_CLASSES,
+  stripMacra,
 } from "@/domain/latin";
 
 import { createSequence } from "../syllabus";
@@ -44,7 +45,7 @@ function getPerfectFormation(present: string, perfect: string): string {
   const presentStem = present.replace(/([ei]?ō|[aei]t)$/, "").replaceAll("qu", "q");
   const perfectStem = perfect.replace(/(ī|it)$/, "").replaceAll("qu", "q");
   const suffix = perfectStem.slice(-1);
-  if (/[vusx]/.test(suffix) && !presentStem.endsWith(suffix)) {
+  if (/[vusx]/.test(suffix) && stripMacra(perfectStem) !== stripMacra(presentStem)) {
     return suffix.replace("x", "s");
   }
 

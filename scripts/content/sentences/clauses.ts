@@ -88,7 +88,8 @@ function getPosition(
   );
   // After a subordinating conjunction, quis means "anyone" and opens nothing.
   const hasOpener =
-    clauseKind !== "subordinate" && words.some((word) => CLAUSE_OPENERS.has(word.lemmaPlain));
+    (clauseKind !== "subordinate" || preceding.length === 0) &&
+    words.some((word) => CLAUSE_OPENERS.has(word.lemmaPlain));
   const hasEnclitic = phrase.tokens.some(
     ({ enclitic }, index) => enclitic === "ne" || (enclitic && index === 0)
   );

@@ -3,7 +3,7 @@ import { CASES, PERSONS, type Tag } from "@/domain/latin";
 
 import type { ReportError } from "../source/errors";
 import { analyzeLine, type OpenToken, resolveTokens } from "../tokens/resolveTokens";
-import { type Candidate, hasAnyTag, type Scope } from "../tokens/scope";
+import { type Candidate, hasAnyTag, preferCandidates, type Scope } from "../tokens/scope";
 import { isCapitalized } from "../tokens/tokenize";
 import type { PhraseNode } from "./annotation";
 
@@ -35,6 +35,11 @@ export function compilePhrase(
   report: ReportError
 ): Phrase {
   const { tokens } = analyzeLine({ text: node.source, report }, scope);
+  if (clauseKind === "relative") {
+    for (const token of tokens) {
+      token.candidates = preferCandidates(token.candidates, ({ word }) => word.lemma !== "quis");
+    }
+  }
   const isHeadForm = getHeadTests(node.element, clauseKind).find((test) =>
     tokens.some((token) => token.candidates.some(test))
   );

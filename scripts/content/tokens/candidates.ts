@@ -1,7 +1,14 @@
-import { analyzeForm, analyzeLexemeForm, hasTags, type Tag } from "@/domain/latin";
+import { analyzeForm, analyzeLexemeForm, getDisplayTags, hasTags, type Tag } from "@/domain/latin";
 
 import { expandTag, isTagAbbreviation, splitTerms } from "../source/notation";
-import { type Candidate, hasAnyTag, preferCandidates, restrictToScope, type Scope } from "./scope";
+import {
+  type Candidate,
+  hasAnyTag,
+  isShortForm,
+  preferCandidates,
+  restrictToScope,
+  type Scope,
+} from "./scope";
 import { isCapitalized, type SourceToken } from "./tokenize";
 
 const DERIVATION_TAGS: Tag[] = ["adverb", "comparative", "superlative"];
@@ -66,9 +73,11 @@ export function findCandidates(token: SourceToken, scope: Scope): Candidate[] {
     throw new Error(`the form is not ${tags.join(" ")}`);
   }
 
-  const candidates = preferCandidates(restrictToScope(annotated, scope), ({ spelling }) =>
-    isCapitalized(spelling)
+  const common = preferCandidates(
+    restrictToScope(annotated, scope),
+    (candidate) => !isRare(candidate)
   );
+  const candidates = preferCandidates(common, ({ spelling }) => isCapitalized(spelling));
   return preferCandidates(
     candidates,
     (candidate) => !candidates.some((other) => isOwnEntryOf(other, candidate))
@@ -77,6 +86,19 @@ export function findCandidates(token: SourceToken, scope: Scope): Candidate[] {
 
 export function getWordIds(candidates: Candidate[]): string[] {
   return [...new Set(candidates.map(({ word }) => word.id))].sort();
+}
+
+/** A rare analysis counts only if it is annotated or the token has no other. */
+function isRare(candidate: Candidate): boolean {
+  const { word, form } = candidate;
+  const isPassiveImperative =
+    form.tags.includes("imperative") && getDisplayTags(word, form.tags).includes("passive");
+  return (
+    isPassiveImperative ||
+    form.tags.includes("supine") ||
+    hasTags(form, ["future", "imperative"]) ||
+    isShortForm(candidate)
+  );
 }
 
 /** Whether `entry` lists the form `base` as a word of its own: quid of quis, bene or melior of bonus. */

@@ -1,11 +1,10 @@
 import type { Token } from "@/domain/course";
-import { getDisplayTags, hasTags } from "@/domain/latin";
 
 import { catchError, type ReportError } from "../source/errors";
 import type { SourceLine } from "../source/passages";
 import { findCandidates, getWordIds, lookUpSpelling } from "./candidates";
 import { narrowPrepositionalPhrases } from "./prepositions";
-import { type Candidate, hasAnyTag, isShortForm, preferCandidates, type Scope } from "./scope";
+import { type Candidate, hasAnyTag, preferCandidates, type Scope } from "./scope";
 import { areAdjacent, type SourceToken, tokenizeLatin } from "./tokenize";
 
 /** A token that context can still narrow. It has no candidates if its error is already reported. */
@@ -31,10 +30,9 @@ export function resolveTokens(tokens: OpenToken[], report: ReportError): Token[]
   return tokens.map((token, index) => {
     const isJoinedLeft = index > 0 && areAdjacent(tokens[index - 1], token);
     const isJoinedRight = index + 1 < tokens.length && areAdjacent(token, tokens[index + 1]);
-    const canBeAddress = !isJoinedLeft && !isJoinedRight;
-    const common = preferCandidates(token.candidates, (candidate) => !isRare(candidate));
+    const canBeAddress = tokens.length > 1 && !isJoinedLeft && !isJoinedRight;
     const nonVocative = preferCandidates(
-      common,
+      token.candidates,
       (candidate) => !hasAnyTag(candidate, ["vocative"])
     );
 
@@ -44,7 +42,7 @@ export function resolveTokens(tokens: OpenToken[], report: ReportError): Token[]
         `"${token.text}": fits several words; write ${wordIds.map((id) => `${token.text}(${id})`).join(" or ")}`
       );
     }
-    const candidates = (canBeAddress ? common : nonVocative).filter(
+    const candidates = (canBeAddress ? token.candidates : nonVocative).filter(
       ({ word }) => word.id === wordIds[0]
     );
     const forms = new Set(candidates.map(({ form }) => form));
@@ -55,19 +53,6 @@ export function resolveTokens(tokens: OpenToken[], report: ReportError): Token[]
       enclitic: candidates.at(0)?.enclitic,
     };
   });
-}
-
-/** A rare analysis counts only if it is annotated or the token has no other. */
-function isRare(candidate: Candidate): boolean {
-  const { word, form } = candidate;
-  const isPassiveImperative =
-    form.tags.includes("imperative") && getDisplayTags(word, form.tags).includes("passive");
-  return (
-    isPassiveImperative ||
-    form.tags.includes("supine") ||
-    hasTags(form, ["future", "imperative"]) ||
-    isShortForm(candidate)
-  );
 }
 
 /** Joins two words that are one form: amātus est, Alba Longa. */
