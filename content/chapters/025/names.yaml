@@ -1,0 +1,6 @@
+Menenius:
+  name: Menēnius, Menēniī m.
+  de: Menenius
+Agrippa:
+  name: Agrippa, Agrippae m.
+  de: Agrippa
