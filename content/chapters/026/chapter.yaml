@@ -1,7 +1,9 @@
 title: Eurōpa
-topic: i-Stämme | i-stems
-complete: false
+topic: i-Stämme und Mischklasse | i-stems and mixed stems
+complete: true
 syntax: false
 drills:
+  - noun-3-mixed gen pl
+  - noun-3-i-neuter
   - noun-3-mixed
-  - noun-3-i/noun-3-i-neuter/vis
+  - vis

@@ -28,7 +28,7 @@ hostis:
   de: Feind | Landesfeind, Staatsfeind, Gegner, Kriegsgegner
   en: enemy | foe, public enemy, opponent
 vis:
-  noun: vīs, - f.
+  noun: vīs f.
   de: Gewalt, Kraft, Menge, (Plural) Streitkräfte | Stärke, Macht, Wucht, Kräfte
   en: force, violence, (plural) strength | power, might, forces, quantity
 metuere:
