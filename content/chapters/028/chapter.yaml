@@ -1,6 +1,6 @@
 title: Mālum aureum
 topic: Imperfekt oder Perfekt | Imperfect or perfect
-complete: false
+complete: true
 syntax: true
 drills:
   - verb impf
