@@ -1,6 +1,7 @@
 title: Equus ligneus
 topic: Relativsätze | Relative clauses
-complete: false
+complete: true
 syntax: true
 drills:
-  - qui
+  - qui sg
+  - qui pl
