@@ -1,3 +1,3 @@
 title: Cyclōps
 topic: Wiederholung | Recap
-complete: false
+complete: true
