@@ -46,15 +46,15 @@ export function createProgressStore(services: Services): ProgressStore {
   const repository = services.progressRepository;
 
   return createStore<ProgressState>((set, get) => ({
-    ...createSnapshot(services),
+    ...createSnapshot(services, repository.emptyProgress),
     isLoaded: false,
     loadError: null,
     hasSaveFailed: false,
 
     async loadProgress(): Promise<void> {
       try {
-        await repository.load();
-        set({ ...createSnapshot(services), isLoaded: true, loadError: null });
+        const progress = await repository.load();
+        set({ ...createSnapshot(services, progress), isLoaded: true, loadError: null });
       } catch (error) {
         if (!(error instanceof StorageReadError)) {
           throw error;
@@ -89,14 +89,18 @@ export function createProgressStore(services: Services): ProgressStore {
     },
 
     retrySave: () => get().trackWrite(repository.flush()),
-    refreshSnapshot: () => set((previous) => createSnapshot(services, previous)),
+    refreshSnapshot: () =>
+      set((previous) => createSnapshot(services, repository.getProgress(), previous)),
   }));
 }
 
-function createSnapshot(services: Services, previous?: ProgressSnapshot): ProgressSnapshot {
+function createSnapshot(
+  services: Services,
+  progress: LearnerProgress,
+  previous?: ProgressSnapshot
+): ProgressSnapshot {
   const now = services.getTime();
   const today = toLocalDate(now);
-  const progress = services.progressRepository.getProgress();
   // getRewards is linear in the log count, so it must not run for every answer.
   const areRewardsCurrent =
     previous?.today === today &&

@@ -44,7 +44,10 @@ export function formatDiagnosis(diagnosis: Diagnosis, translator: i18n): string 
     case "wrongElement":
       return formatPhraseAnalysis(diagnosis.phrase, translator);
     case "wrongTile":
-      return t("exercise.diagnoses.wrongTile", diagnosis);
+      return t(
+        diagnosis.expected ? "exercise.diagnoses.replaceTile" : "exercise.diagnoses.wrongTile",
+        diagnosis
+      );
     case "missingTiles":
       return t("exercise.diagnoses.missingTiles", { texts: diagnosis.texts.join(", ") });
     case "wordOrder":

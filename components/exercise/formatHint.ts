@@ -14,7 +14,7 @@ export function formatHint(hint: Hint, translator: i18n): string {
       return t("exercise.hints.removeTile", hint);
     case "initialLetters":
       return hint.prefix === ""
-        ? t("exercise.hints.oneLetter")
+        ? t("exercise.hints.letterCount", { count: hint.letterCount })
         : t("exercise.hints.initialLetters", {
             letters: hint.prefix,
             letterCount: hint.letterCount,

@@ -56,7 +56,8 @@ export const exercise = {
     removeTile:
       "Du brauchst **{{tileCount}} Bausteine**. Einen falschen habe ich schon erschnüffelt.",
     initialLetters: "Es beginnt mit **{{letters}}** und hat {{letterCount}} Buchstaben.",
-    oneLetter: "Es ist nur ein Buchstabe.",
+    letterCount_one: "Es ist nur ein Buchstabe.",
+    letterCount_other: "Es hat nur {{count}} Buchstaben.",
     spelling: "Das Wort heißt **{{lemma}}**.",
     modelForm: "Bei *{{lemma}}* lautet diese Form {{form}}.",
     wordAnalysis: "*{{text}}* ist **{{tags}}**.",
@@ -79,6 +80,7 @@ export const exercise = {
     decidingEnding: "Achte auf die Endung **-{{ending}}**: *{{word}}* ist hier {{tags}}.",
     decidingForm: "*{{word}}* ist hier {{tags}}.",
     wrongTile: "**{{text}}** gehört nicht in diesen Satz.",
+    replaceTile: "*{{text}}* passt hier nicht. Es muss **{{expected}}** heißen.",
     missingTiles: "Da fehlt noch etwas: **{{texts}}**.",
     wordOrder: {
       clauseContiguity:

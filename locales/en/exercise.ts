@@ -55,7 +55,8 @@ export const exercise = {
     removeChoices_other: "I’ve buried {{count}} wrong answers for you.",
     removeTile: "You need **{{tileCount}} tiles**. I’ve sniffed out one that doesn’t belong.",
     initialLetters: "It starts with **{{letters}}** and has {{letterCount}} letters.",
-    oneLetter: "It’s a single letter.",
+    letterCount_one: "It’s a single letter.",
+    letterCount_other: "It has just {{count}} letters.",
     spelling: "The word is **{{lemma}}**.",
     modelForm: "For *{{lemma}}*, this form is {{form}}.",
     wordAnalysis: "*{{text}}* is **{{tags}}**.",
@@ -78,6 +79,7 @@ export const exercise = {
     decidingEnding: "Look at the ending **-{{ending}}**: here *{{word}}* is {{tags}}.",
     decidingForm: "Here *{{word}}* is {{tags}}.",
     wrongTile: "**{{text}}** doesn’t belong in this sentence.",
+    replaceTile: "*{{text}}* doesn’t fit here. It has to be **{{expected}}**.",
     missingTiles: "Something is still missing: **{{texts}}**.",
     wordOrder: {
       clauseContiguity: "The right tiles! But the parts of a clause have to stay together.",

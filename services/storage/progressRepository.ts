@@ -27,7 +27,8 @@ export type SyncBatch = Readonly<{ userId: string; sequence: number; changes: Sy
  */
 export class ProgressRepository {
   private readonly shardStore: ShardStore;
-  private readonly emptyProgress: LearnerProgress;
+  /** The progress of a fresh install. */
+  readonly emptyProgress: LearnerProgress;
   private state: StoredState | null = null;
   private pendingShardNames = new Set<string>();
   private isReplacePending = false;
