@@ -1,6 +1,6 @@
 title: Fīdus in forō
-topic: Der Dativ | The dative
-complete: false
+topic: Dativ | Dative
+complete: true
 syntax: false
 drills:
   - declension-1 dat
