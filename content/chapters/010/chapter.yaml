@@ -1,6 +1,6 @@
 title: Rāna et taurus
 topic: Adjektive | Adjectives
-complete: false
+complete: true
 syntax: false
 drills:
   - adjective-1-2

@@ -29,8 +29,8 @@ malus:
   en: bad, evil | wicked, nasty
 multus:
   adj: multus, multa, multum
-  de: viel, (Plural) viele | zahlreich, zahlreiche
-  en: much, (plural) many | a lot (of), lots (of), numerous
+  de: viel, viele (Plural) | zahlreich, zahlreiche
+  en: much, many (plural) | a lot (of), lots (of), numerous
 herba:
   noun: herba, herbae f.
   de: Gras, Kraut, Pflanze | Halm, Grashalm
@@ -52,7 +52,7 @@ novus:
   adj: novus, nova, novum; noAdverb
   de: neu, ungewöhnlich | neuartig, frisch
   en: new, strange | fresh, novel, unusual
-  overrides: { comp: "" }
+  overrides: {comp: ""}
 animus:
   noun: animus, animī m.
   de: Mut, Geist, Herz, Sinn | Gemüt, Gesinnung, Seele, Verstand, Stimmung
