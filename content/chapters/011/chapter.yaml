@@ -1,6 +1,6 @@
 title: Puer et lupus
 topic: i-Konjugation | Fourth conjugation
-complete: false
+complete: true
 syntax: false
 drills:
   - verb-4 pres 3

@@ -44,7 +44,6 @@ scire:
   verb: scīre, sciō, scīvī, scītum
   de: wissen, verstehen | kennen, können, sich verstehen auf
   en: know, know how (to) | understand
-  overrides: { pres imp: "" }
 nescire:
   verb: nescīre, nesciō, nescīvī, nescītum; noImperative noPassive
   de: nicht wissen, nicht verstehen | nicht kennen, nicht können
@@ -68,16 +67,16 @@ invenire:
   en: find, invent | discover, come upon, come across, find out
 auxilium:
   noun: auxilium, auxiliī n.
-  de: Hilfe, (Plural) Hilfstruppen | Unterstützung, Beistand
-  en: help, (plural) auxiliary troops | aid, assistance, support, auxiliaries, reinforcements
+  de: Hilfe, Hilfstruppen (Plural) | Unterstützung, Beistand
+  en: help, auxiliary troops (plural) | aid, assistance, support, auxiliaries, reinforcements
 frustra:
   adv: frūstrā
   de: vergeblich, umsonst | vergebens, erfolglos, ohne Erfolg
   en: in vain | to no purpose, to no avail, vainly, for nothing, unsuccessfully, without success
 prope:
   prep: prope + acc
-  de: nahe bei, in der Nähe (von), (als Adverb) beinahe | nahe, nah, bei, nahe an, nah bei, neben, fast
-  en: near, (as an adverb) almost | near to, close to, close, close by, nearby, next to, nearly
+  de: nahe bei, in der Nähe (von), beinahe (Adverb) | nahe, nah, bei, nahe an, nah bei, neben, fast
+  en: near, almost (adverb) | near to, close to, close, close by, nearby, next to, nearly
 atque:
   conj: atque, ac
   de: und, und auch | sowie, und sogar, und dazu
@@ -101,5 +100,5 @@ igitur:
   en: therefore, so | and so, then, consequently, accordingly, thus
 aut:
   conj: aut
-  de: oder, (doppelt) entweder … oder | entweder oder, entweder ... oder, entweder
-  en: or, (doubled) either … or | either or, either ... or, either
+  de: oder, entweder … oder (doppelt gesetzt) | entweder oder, entweder ... oder, entweder
+  en: or, either … or (when repeated) | either or, either ... or, either
