@@ -1,6 +1,6 @@
 title: In lūdō
 topic: Konsonantische Konjugation | Third conjugation
-complete: false
+complete: true
 syntax: false
 drills:
   - verb-3 pres 3

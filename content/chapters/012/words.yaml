@@ -12,8 +12,8 @@ discipulus:
   en: pupil, student | learner, disciple, schoolboy, apprentice
 littera:
   noun: littera, litterae f.
-  de: Buchstabe, (Plural) Brief, (Plural) Wissenschaft | Wissenschaften, Literatur
-  en: letter (of the alphabet), (plural) letter to someone, (plural) literature | epistle, character, learning, letters
+  de: Buchstabe, Brief (Plural), Wissenschaft (Plural) | Wissenschaften, Literatur
+  en: letter (of the alphabet), letter to someone (plural), literature (plural) | epistle, character, learning, letters
 tabula:
   noun: tabula, tabulae f.
   de: Tafel, Brett, Gemälde | Schreibtafel, Wachstafel, Bild, Verzeichnis
@@ -93,8 +93,8 @@ quaerere:
   en: look for, ask | search (for), seek, inquire, enquire, investigate
 credere:
   verb: crēdere, crēdō, crēdidī, crēditum + dat/acc
-  de: glauben, vertrauen, anvertrauen | trauen, meinen, Glauben schenken
-  en: believe, trust, entrust | have faith (in), think, suppose
+  de: (jemandem) glauben, (jemandem) vertrauen, (jemandem etwas) anvertrauen | trauen, meinen, Glauben schenken
+  en: believe (with dat.), trust (with dat.), entrust (with acc. and dat.) | have faith (in), think, suppose
 intellegere:
   verb: intellegere, intellegō, intellēxī, intellēctum
   de: verstehen, erkennen, einsehen | begreifen, bemerken, merken
