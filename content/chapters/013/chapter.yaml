@@ -1,6 +1,6 @@
 title: Formīca et cicāda
 topic: Verben wie capere | Mixed conjugation
-complete: false
+complete: true
 syntax: false
 drills:
   - verb-3-io pres 3

@@ -69,6 +69,10 @@ edere-eat:
   verb: edere, edō, ēdī, ēsum
   de: essen, fressen | verzehren, speisen, verspeisen
   en: eat | consume, devour
+  overrides:
+    pres ind act 2 sg: edis, ēs
+    pres ind act 3 sg: edit, ēst
+    pres ind act 2 pl: editis, ēstis
 bibere:
   verb: bibere, bibō, bibī
   de: trinken | saufen
