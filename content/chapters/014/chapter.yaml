@@ -1,6 +1,6 @@
 title: Canis et imāgō
 topic: 3. Deklination | Third declension
-complete: false
+complete: true
 syntax: false
 drills:
   - noun-3 sg gen/dat/acc/abl

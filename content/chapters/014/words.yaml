@@ -63,8 +63,8 @@ amittere:
 
 homo:
   noun: homō, hominis m.
-  de: Mensch, (Plural) Leute | Mann, Person
-  en: human being, man, (plural) people | person, human
+  de: Mensch, Leute (Plural) | Mann, Person
+  en: human being, man, people (plural) | person, human
 senex:
   noun: senex, senis m.
   de: alter Mann, Greis | Alter, alt, alte Mann
@@ -75,8 +75,8 @@ labor:
   en: work, toil, hardship | labour, labor, effort, task, hard work
 putare:
   verb: putāre, putō, putāvī, putātum
-  de: halten für, glauben, meinen | denken, annehmen, vermuten, einschätzen
-  en: consider, think | believe, suppose, reckon, regard (as)
+  de: glauben, meinen, halten für | denken, annehmen, vermuten, einschätzen
+  en: think, consider | believe, suppose, reckon, regard (as)
 altus:
   adj: altus, alta, altum
   de: hoch, tief
