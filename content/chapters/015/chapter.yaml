@@ -1,9 +1,10 @@
 title: Leō et mūs
 topic: Personalpronomen, posse | Personal pronouns, posse
-complete: false
-syntax: false
+complete: true
+syntax: true
 drills:
-  - ego/tu gen/dat/acc/abl
-  - posse pres
-  - nos/vos dat/acc/abl
-  - noun-3
+  - ego dat/acc/abl
+  - posse pres sg
+  - nos/vos dat/abl
+  - tu dat/acc/abl
+  - posse pres pl
