@@ -6,7 +6,6 @@ fortis:
   adj: fortis, forte
   de: tapfer, stark | mutig, kräftig, energisch
   en: brave, strong | courageous, valiant, bold
-  overrides: {adv: fortiter}
 pons:
   noun: pōns, pontis m.
   de: Brücke | Steg
