@@ -1,7 +1,7 @@
 title: Cloelia
 topic: Adverbien | Adverbs
-complete: false
+complete: true
 syntax: false
 drills:
-  - adjective-1-2 adv
-  - adjective-3 adv
+  - longus/stultus/superbus/cupidus/pulcher/miser/liber-free/callidus/clarus/tardus/latus-wide/iustus/bonus/malus adv
+  - fortis/gravis/brevis/acer/celer/felix/audax/similis/crudelis/turpis adv
