@@ -1,8 +1,9 @@
-title: Horātiī
+title: Horātiī et Cūriātiī
 topic: hic und ille | hic and ille
-complete: false
+complete: true
 syntax: false
 drills:
   - hic-this
   - ille
-  - adjective-pronominal
+  - unus/solus/totus/nullus gen/dat sg
+  - hic-this+certamen ille+vir hic-this+legio ille+negotium hic-this+ordo ille+facinus
