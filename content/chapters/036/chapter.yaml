@@ -1,6 +1,9 @@
 title: Dīdō
 topic: Plusquamperfekt | Pluperfect
-complete: false
+complete: true
 syntax: false
 drills:
-  - verb plup
+  - perfect-v/perfect-u plup
+  - perfect-s/perfect-long/perfect-other plup
+  - iactare/convocare/excipere/fallere/deserere/retinere/reprehendere/obtinere plup
+  - esse/posse/ire/venire/dare/mittere plup

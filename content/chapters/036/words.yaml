@@ -58,8 +58,8 @@ fallere:
   en: deceive, cheat | trick, mislead, fool, disappoint, escape the notice of
 profecto:
   adv: profectō
-  de: tatsächlich, sicherlich | in der Tat, wirklich, wahrhaftig, gewiss, sicher, auf jeden Fall, bestimmt
-  en: indeed, certainly | really, surely, truly, in fact, undoubtedly, without doubt
+  de: sicherlich, tatsächlich | in der Tat, wirklich, wahrhaftig, gewiss, sicher, auf jeden Fall, bestimmt
+  en: certainly, indeed | really, surely, truly, in fact, undoubtedly, without doubt
 
 deserere:
   verb: dēserere, dēserō, dēseruī, dēsertum
