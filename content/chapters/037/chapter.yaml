@@ -1,8 +1,9 @@
 title: Sibylla
 topic: Futur I auf -bō | Future in -bō
-complete: false
+complete: true
 syntax: false
 drills:
   - verb-1 fut
-  - verb-2 fut
-  - esse/ire fut
+  - complere/videre/habere/manere/respondere/monere fut
+  - esse/posse/prodesse/interesse fut
+  - ire/redire/confirmare/conservare fut
