@@ -1,7 +1,9 @@
 title: Anchīsēs
 topic: Futur I auf -am | Future in -am
-complete: false
+complete: true
 syntax: false
 drills:
   - verb-3 fut
-  - verb-3-io/verb-4 fut
+  - audire/venire/invenire/dormire/custodire/scire fut
+  - crescere/noscere/instituere/expellere/statuere/dicere/mittere fut
+  - conicere/capere/facere/accipere/fugere fut
