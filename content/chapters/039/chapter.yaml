@@ -1,6 +1,9 @@
 title: Orpheus
-topic: Futur II | Future perfect
-complete: false
+topic: Futur II, Bedingungssätze | Future perfect, conditions
+complete: true
 syntax: false
 drills:
-  - verb futp
+  - perfect-v/perfect-u futp
+  - perfect-s/perfect-long/perfect-other futp
+  - canere/mordere/perdere/commovere/respicere/reducere/vetare/fingere/exstinguere futp
+  - esse/posse/redire/venire/dare/facere futp
