@@ -1,3 +1,3 @@
 title: Mīnōtaurus
 topic: Wiederholung | Recap
-complete: false
+complete: true
