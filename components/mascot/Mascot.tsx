@@ -22,7 +22,7 @@ type MascotProps = {
   rank?: Rank;
   /** Keeps the helmet of the boss pose on in any other pose. */
   hasHelmet?: boolean;
-  /** Makes him point to the left instead of the right. */
+  /** Makes him point to the left instead of the right. A pose with a floating symbol is never mirrored. */
   isMirrored?: boolean;
 };
 
@@ -63,7 +63,11 @@ export function Mascot({
       tabIndex={-1}
       testID={`mascot-${pose}`}
       onPress={handlePress}
-      style={{ width: size, height: size, transform: [{ scaleX: isMirrored ? -1 : 1 }] }}
+      style={{
+        width: size,
+        height: size,
+        transform: [{ scaleX: isMirrored && !accessoryLayers?.effect ? -1 : 1 }],
+      }}
     >
       <Joint rig={rig} name="shadow">
         <Shadow />

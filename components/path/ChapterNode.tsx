@@ -40,7 +40,7 @@ const NUMERAL_FONT_SIZES = [26, 24, 22, 19, 16, 14, 12.5, 11.5];
 
 export function ChapterNode({ chapter, state, masteryPct, onPress }: ChapterNodeProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const colorNames = COLORS_BY_STATE[state];
   const numeral = formatRomanNumeral(chapter.id);
   const faceSize = chapter.isBoss ? BOSS_FACE_SIZE : FACE_SIZE;
@@ -61,7 +61,10 @@ export function ChapterNode({ chapter, state, masteryPct, onPress }: ChapterNode
       faceColor={colors[chapter.isBoss ? "reward" : colorNames.face]}
       edgeColor={colors[chapter.isBoss ? "rewardShadow" : colorNames.edge]}
       borderRadius={faceSize / 2}
-      faceStyle={{ width: faceSize, height: faceSize }}
+      faceStyle={[
+        { width: faceSize, height: faceSize },
+        state === "locked" && !chapter.isBoss && { borderWidth: 2, borderColor: colors.divider },
+      ]}
     >
       {chapter.isBoss ? (
         <>
@@ -104,7 +107,11 @@ export function ChapterNode({ chapter, state, masteryPct, onPress }: ChapterNode
   );
 
   return hasRing ? (
-    <ProgressRing fraction={masteryPct / 100} size={NODE_SIZE} trackColor="surface">
+    <ProgressRing
+      fraction={masteryPct / 100}
+      size={NODE_SIZE}
+      trackColor={isDark ? "divider" : "surface"}
+    >
       {button}
     </ProgressRing>
   ) : (

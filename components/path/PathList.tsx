@@ -25,7 +25,7 @@ type PathListProps = {
   onUserScroll: () => void;
 };
 
-function renderScrollView(props: ScrollViewProps): ReactElement {
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <ScrollView {...props} />;
 }
 

@@ -23,6 +23,7 @@ type PathMascotProps = {
   layout: PathLayout;
   message: MascotMessage & MascotText;
   onMessagePress?: () => void;
+  isCourseComplete: boolean;
   /** True while he moves from the previous chapter to the current one. */
   isMoving: boolean;
   onMoveEnd: () => void;
@@ -41,6 +42,7 @@ export function PathMascot({
   layout,
   message,
   onMessagePress,
+  isCourseComplete,
   isMoving,
   onMoveEnd,
 }: PathMascotProps): ReactNode {
@@ -94,6 +96,7 @@ export function PathMascot({
         <LearnerMascot
           pose={isMoving ? "correct" : message.pose}
           size={MASCOT_SIZE}
+          hasHelmet={currentRow.chapter.isBoss && !isCourseComplete}
           isMirrored={sideSign > 0}
         />
       </Animated.View>

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ChapterSummary } from "@/domain/course";
 import { createPathContext, type MascotAction } from "@/domain/mascot";
+import { useFocusedProgress } from "@/hooks/useFocusedProgress";
 import { useMascotMessage } from "@/hooks/useMascotMessage";
 import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
@@ -14,7 +15,6 @@ import { PathList } from "./PathList";
 import { PathMascot } from "./PathMascot";
 import { PathNotice } from "./PathNotice";
 import { PathRow } from "./PathRow";
-import { useFocusedSnapshot } from "./useFocusedSnapshot";
 
 function getActionHref(action: MascotAction): Href {
   switch (action.type) {
@@ -34,7 +34,7 @@ export function PathScreen(): ReactNode {
   const { colors } = useTheme();
   const { course, getTime } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const snapshot = useFocusedSnapshot();
+  const snapshot = useFocusedProgress();
   const { progress, rewards, highestOpenChapterId } = snapshot;
   const context = createPathContext(snapshot, course.chapters, getTime());
   const message = useMascotMessage(context, rewards.sessionCount);
@@ -42,8 +42,8 @@ export function PathScreen(): ReactNode {
   const [noticeChapter, setNoticeChapter] = useState<ChapterSummary | null>(null);
 
   const layout = createPathLayout(course, highestOpenChapterId, { width, fontScale });
-  const lastMasteredChapterId =
-    highestOpenChapterId - (context.chapterStatus === "courseComplete" ? 0 : 1);
+  const isCourseComplete = context.chapterStatus === "courseComplete";
+  const lastMasteredChapterId = highestOpenChapterId - (isCourseComplete ? 0 : 1);
   const { action } = message;
 
   function closeNotice(): void {
@@ -81,6 +81,7 @@ export function PathScreen(): ReactNode {
             layout={layout}
             message={message}
             onMessagePress={action && (() => openRoute(getActionHref(action)))}
+            isCourseComplete={isCourseComplete}
             isMoving={mascotChapterId !== highestOpenChapterId}
             onMoveEnd={() => setMascotChapterId(highestOpenChapterId)}
           />

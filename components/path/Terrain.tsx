@@ -1,22 +1,26 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { Ellipse, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "@/hooks/useTheme";
 
-import type { PathLayout, RowLayout } from "./pathLayout";
+import { getWideSideSign, type PathLayout, type RowLayout } from "./pathLayout";
 import { createRoadPaths, ROAD_WIDTH } from "./roadGeometry";
-import { getGroundColor, ROAD_COLORS } from "./sectionThemes";
+import { getGroundColor, TERRAIN_COLORS } from "./sectionThemes";
 
 type TerrainProps = { layout: PathLayout; row: RowLayout };
 
 /** Covers the gap that pixel rounding can leave between two rows. */
 const ROW_OVERLAP = 1;
 
+const GRASS_PATH = "l-3-6m6 6v-9m3 9 3-6m14 13-2-5m5 5 2-7";
+
 /** The ground and the road of one row. */
-export function Terrain({ layout: { width, waypoints }, row }: TerrainProps): ReactNode {
+export function Terrain({ layout, row }: TerrainProps): ReactNode {
   const { isDark } = useTheme();
-  const roadColors = ROAD_COLORS[isDark ? "dark" : "light"];
+  const terrainColors = TERRAIN_COLORS[isDark ? "dark" : "light"];
+  const { width, waypoints } = layout;
+  const sideSign = getWideSideSign(layout, row);
   const height = row.height + ROW_OVERLAP;
   const { centerLine, stones } = createRoadPaths(waypoints, row.top, row.top + height);
 
@@ -34,6 +38,24 @@ export function Terrain({ layout: { width, waypoints }, row }: TerrainProps): Re
         height={height}
         fill={getGroundColor(row.section.id, isDark)}
       />
+      {row.type === "chapter" && (
+        <>
+          <Ellipse
+            cx={sideSign > 0 ? 0 : width}
+            cy={row.waypoint.y + 26}
+            rx={Math.min(row.waypoint.x, width - row.waypoint.x) - 20}
+            ry={28}
+            fill={terrainColors.patch}
+          />
+          <Path
+            d={`M${width * (0.48 + sideSign * (row.chapter.id % 2 === 0 ? 0.38 : 0.24))} ${row.top + row.height - 10}${GRASS_PATH}`}
+            fill="none"
+            stroke={terrainColors.grass}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </>
+      )}
       {row.type === "section" && (
         <Path
           d={`M0 ${row.top}v${row.waypoint.y - row.top - 108}q${width / 4} -28 ${width / 2} 0t${width / 2} 0V${row.top}Z`}
@@ -43,11 +65,11 @@ export function Terrain({ layout: { width, waypoints }, row }: TerrainProps): Re
       <Path
         d={centerLine}
         fill="none"
-        stroke={roadColors.bed}
+        stroke={terrainColors.bed}
         strokeWidth={ROAD_WIDTH}
         strokeLinejoin="round"
       />
-      {roadColors.stones.map((color, index) => (
+      {terrainColors.stones.map((color, index) => (
         <Path
           key={color}
           d={stones[index]}

@@ -12,6 +12,7 @@ export type PathItem = { top: number; height: number; rows: RowLayout[] };
 
 export type PathLayout = {
   width: number;
+  rows: RowLayout[];
   items: PathItem[];
   waypoints: Waypoint[];
   currentRow: ChapterRowLayout;
@@ -33,7 +34,7 @@ const ROW_EXTENTS = {
   firstSection: [130 + BANNER_CLEARANCE, 110],
   section: [130, 110],
   chapter: [CHAPTER_ROW_HEIGHT / 2, CHAPTER_ROW_HEIGHT / 2],
-  currentChapter: [156, 124],
+  currentChapter: [164, 124],
   arrival: [190, 290],
 };
 
@@ -106,7 +107,8 @@ export function createPathLayout(
   const previousRow = chapterRows.find((row) => row.chapter.id === currentChapterId - 1);
   return {
     width,
-    items: groupRows(rows, previousRow ?? currentRow, currentRow),
+    rows,
+    items: groupRows(rows, previousRow ?? rows[0], currentRow),
     waypoints: rows.map((row) => row.waypoint),
     currentRow,
     previousRow,

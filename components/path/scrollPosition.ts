@@ -2,23 +2,28 @@ import type { CourseSection } from "@/domain/course";
 
 import { BANNER_CLEARANCE, type PathLayout } from "./pathLayout";
 
-/** Where the current chapter sits below the top of the list, as a fraction of the window height. */
-const FOCUS_FRACTION = 0.42;
+// Distances below the top of the list, as fractions of the window height.
+const FOCUS_FRACTION = 0.4;
+const MAX_NODE_FRACTION = 0.56;
 
-/** The offset that shows the current chapter, with the mascot's advice clear of the banner. */
-export function getCurrentScrollOffset({ currentRow }: PathLayout, windowHeight: number): number {
-  const centeredOffset = currentRow.waypoint.y - Math.round(windowHeight * FOCUS_FRACTION);
-  return Math.max(0, Math.min(centeredOffset, currentRow.top - BANNER_CLEARANCE));
+/** Shows the current chapter's row below the banner, and as much of the row above it as fits. */
+export function getCurrentScrollOffset(
+  { rows, currentRow }: PathLayout,
+  windowHeight: number
+): number {
+  const rowAbove = rows[rows.indexOf(currentRow) - 1];
+  const minOffset = currentRow.waypoint.y - Math.round(windowHeight * MAX_NODE_FRACTION);
+  const maxOffset = currentRow.top - BANNER_CLEARANCE;
+  return Math.min(Math.max(0, rowAbove.top - BANNER_CLEARANCE, minOffset), maxOffset);
 }
 
 export function findSectionInView(
-  { items }: PathLayout,
+  { rows }: PathLayout,
   offset: number,
   windowHeight: number
 ): CourseSection {
   const focusY = offset + windowHeight * FOCUS_FRACTION;
-  const item = items.find(({ top, height }) => top + height > focusY) ?? items[items.length - 1];
-  return (item.rows.find(({ top, height }) => top + height > focusY) ?? item.rows[0]).section;
+  return (rows.find(({ top, height }) => top + height > focusY) ?? rows[rows.length - 1]).section;
 }
 
 /** Where the current chapter lies once it has left the view; null while it is near. */

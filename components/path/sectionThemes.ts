@@ -74,9 +74,19 @@ const SECTION_THEMES: SectionTheme[] = [
 
 const SEA_COLOR: SchemeColor = { light: "#A5D2E0", dark: "#1B3441" };
 
-export const ROAD_COLORS = {
-  light: { bed: "#C2B08F", stones: ["#E8DBC0", "#DACAAB"], patch: "rgba(92, 122, 48, 0.14)" },
-  dark: { bed: "#3B3328", stones: ["#574C3C", "#4B4133"], patch: "rgba(190, 215, 150, 0.07)" },
+export const TERRAIN_COLORS = {
+  light: {
+    bed: "#C2B08F",
+    stones: ["#E8DBC0", "#DACAAB"],
+    patch: "rgba(92, 122, 48, 0.14)",
+    grass: "rgba(92, 122, 48, 0.4)",
+  },
+  dark: {
+    bed: "#3B3328",
+    stones: ["#574C3C", "#4B4133"],
+    patch: "rgba(190, 215, 150, 0.07)",
+    grass: "rgba(190, 215, 150, 0.2)",
+  },
 };
 
 export function getSectionTheme(sectionId: number): SectionTheme {

@@ -6,14 +6,13 @@ import { formatRomanNumeral } from "../romanNumeral";
 import { findSectionInView, getCurrentScrollOffset, getReturnDirection } from "../scrollPosition";
 
 const layout = createPathLayout(course, 9, { width: 320, fontScale: 1 });
-const rows = layout.items.flatMap((item) => item.rows);
 
 test.each([
   ["chapter", 104],
   ["section", 13],
   ["arrival", 1],
 ])("has every %s row", (type, expected) => {
-  expect(rows.filter((row) => row.type === type)).toHaveLength(expected);
+  expect(layout.rows.filter((row) => row.type === type)).toHaveLength(expected);
 });
 
 test("puts the rows from the previous chapter to the current one into one item", () => {

@@ -85,7 +85,7 @@ function Option({ label, isSelected, onSelect, children }: OptionProps): ReactNo
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  preview: { height: 240 },
+  preview: { width: "100%", maxWidth: 400, height: 240, alignSelf: "center" },
   grid: {
     flexDirection: "row",
     flexWrap: "wrap",
