@@ -2,9 +2,10 @@ import type { CourseSection } from "@/domain/course";
 
 import { BANNER_CLEARANCE, type PathLayout } from "./pathLayout";
 
-// Distances below the top of the list, as fractions of the window height.
+/** The distance of the point in view below the top of the list, as a fraction of the window height. */
 const FOCUS_FRACTION = 0.4;
-const MAX_NODE_FRACTION = 0.56;
+/** The window height taken by the header, the tab bar, the safe areas and the label below the node. */
+const RESERVED_HEIGHT = 360;
 
 /** Shows the current chapter's row below the banner, and as much of the row above it as fits. */
 export function getCurrentScrollOffset(
@@ -12,7 +13,7 @@ export function getCurrentScrollOffset(
   windowHeight: number
 ): number {
   const rowAbove = rows[rows.indexOf(currentRow) - 1];
-  const minOffset = currentRow.waypoint.y - Math.round(windowHeight * MAX_NODE_FRACTION);
+  const minOffset = currentRow.waypoint.y - Math.round(windowHeight - RESERVED_HEIGHT);
   const maxOffset = currentRow.top - BANNER_CLEARANCE;
   return Math.min(Math.max(0, rowAbove.top - BANNER_CLEARANCE, minOffset), maxOffset);
 }
