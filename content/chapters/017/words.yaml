@@ -4,8 +4,8 @@ pulcher:
   en: beautiful, handsome | pretty, lovely, fine
 miser:
   adj: miser, misera, miserum
-  de: arm, unglücklich, elend | erbärmlich, armselig, bedauernswert, kläglich
-  en: poor, unhappy, wretched | miserable, sad, unfortunate, pitiful
+  de: unglücklich, elend, arm | erbärmlich, armselig, bedauernswert, kläglich
+  en: unhappy, wretched, poor | miserable, sad, unfortunate, pitiful
 casa:
   noun: casa, casae f.
   de: Hütte, Häuschen | Haus, kleines Haus
@@ -92,7 +92,7 @@ urbanus:
   de: städtisch, gebildet, (als Substantiv) Städter | aus der Stadt, fein, geistreich, witzig, Stadtbewohner
   en: of the city, refined, (as a noun) city dweller | urban, city, town, from the city, of the town, urbane, sophisticated, witty, townsman
 pauci:
-  adj: paucī, paucae, pauca; noComparison
+  adj: paucī, paucae, pauca; noAdverb
   de: wenige | nur wenige, ein paar, einige wenige, wenig
   en: few, a few | only a few, not many
 plenus:

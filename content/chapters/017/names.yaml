@@ -1,0 +1,4 @@
+Horatius-poet:
+  name: Horātius, Horātiī m.
+  de: Horaz
+  en: Horace
