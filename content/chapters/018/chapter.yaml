@@ -1,6 +1,7 @@
 title: Vulpēs et corvus
 topic: is, ea, id | is, ea, id
-complete: false
+complete: true
 syntax: false
 drills:
   - is
+  - is+corvus is+arbor is+rostrum is+praeda is+rex is+donum

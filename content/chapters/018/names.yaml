@@ -1,0 +1,3 @@
+Homerus:
+  name: Homērus, Homērī m.
+  de: Homer
