@@ -1,6 +1,7 @@
 title: Lepus et testūdō
 topic: AcI | Indirect statement
-complete: false
+complete: true
 syntax: true
 drills:
   - noun acc
+  - laetus+victor tardus+testudo superbus+lepus certus+victoria acc
