@@ -1,7 +1,10 @@
 title: Rōmulus et Remus
 topic: v- und u-Perfekt | Perfect in -vī and -uī
-complete: false
+complete: true
 syntax: false
 drills:
   - perfect-v perf
   - perfect-u perf
+  - verb-1/verb-4 perfect-v perf
+  - verb-2/verb-3 perfect-u perf
+  - esse/posse perf
