@@ -1,6 +1,6 @@
 title: Mūrus Rōmae
 topic: s- und Dehnungsperfekt | More perfect stems
-complete: false
+complete: true
 syntax: false
 drills:
   - perfect-s perf

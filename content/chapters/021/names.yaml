@@ -1,0 +1,4 @@
+Palatium:
+  name: Palātium, Palātiī n.
+  de: Palatin
+  en: Palatine Hill
