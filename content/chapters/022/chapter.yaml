@@ -1,7 +1,8 @@
 title: Sabīnae
 topic: Weitere Perfektformen | Other perfects
-complete: false
+complete: true
 syntax: false
 drills:
   - perfect-other perf
   - verb perf inf
+  - dare/stare/currere/cadere/discere/tradere/pellere/tangere perf

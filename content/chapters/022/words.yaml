@@ -65,6 +65,7 @@ accidere:
   verb: accidere, accidō, accidī; intransitive noImperative noPassive
   de: geschehen, sich ereignen, zustoßen | passieren, vorfallen, widerfahren
   en: happen | occur, take place, befall
+  overrides: { "1": "", "2": "" }
 constituere:
   verb: cōnstituere, cōnstituō, cōnstituī, cōnstitūtum
   de: beschließen, festsetzen, aufstellen | festlegen, sich entschließen, entscheiden, bestimmen, errichten, gründen

@@ -1,0 +1,4 @@
+Sabinus:
+  adj: Sabīnus, Sabīna, Sabīnum
+  de: sabinisch, Sabiner
+  en: Sabine
