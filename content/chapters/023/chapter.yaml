@@ -1,7 +1,9 @@
 title: Narcissus
 topic: Reflexivpronomen | Reflexives
-complete: false
+complete: true
 syntax: true
 drills:
-  - suus
-  - se
+  - se dat
+  - suus+imago suus+flos suus+spelunca suus+collum suus+virtus gen/dat/acc/abl
+  - suus gen/dat/acc/abl
+  - is gen/dat/acc
