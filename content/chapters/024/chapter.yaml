@@ -1,3 +1,3 @@
-title: Leō
+title: Herculēs et leō
 topic: Wiederholung | Recap
-complete: false
+complete: true
