@@ -1,18 +1,18 @@
 title: Lupus et agnus | Der Wolf und das Lamm | The wolf and the lamb
 glosses:
-  potare-drink:
+  potare:
     verb: pōtāre, pōtō, pōtāvī, pōtātum
     de: trinken
     en: drink
-  supra-above:
+  supra:
     adv: suprā
     de: oben, oberhalb
     en: above, higher up
-  infra-below:
+  infra:
     adv: īnfrā
     de: unten, unterhalb
     en: below, lower down
-  contra-against:
+  contra:
     prep: contrā + acc
     de: gegen
     en: against

@@ -66,30 +66,20 @@ function parseTitle(text: string): Sentence {
 function compileGlossedWords(file: TextFile, { chapterId, courseDictionary }: Scope): Word[] {
   const laterWords = file.data.laterWords.flatMap((id) => {
     const word = courseDictionary.wordsById.get(id);
-    if (word && word.chapterId > chapterId) {
-      return word;
+    if (!word) {
+      file.getReporter(["laterWords"])(`${id} is not a word id; give it an entry under glosses`);
     }
-    const cause = word
-      ? `is already reached in chapter ${word.chapterId}`
-      : "is not a word id; give it an entry under glosses";
-    file.getReporter(["laterWords"])(`${id} ${cause}`);
-    return [];
+    return word ?? [];
   });
-  const newWords = compileEntries(file.data.glosses, {
-    file,
-    path: ["glosses"],
-    chapterId,
-    areNames: false,
-  });
-  for (const { id } of newWords) {
+  const entrySource = { file, path: ["glosses"], chapterId, areNames: false };
+  const glossedWords = [...laterWords, ...compileEntries(file.data.glosses, entrySource)];
+  for (const { id } of glossedWords) {
     const word = courseDictionary.wordsById.get(id);
-    if (word) {
-      file.getReporter(["glosses", id])(
-        `${id} is a word of chapter ${word.chapterId}; a later word belongs in laterWords`
-      );
+    if (word && word.chapterId <= chapterId) {
+      const path = id in file.data.glosses ? ["glosses", id] : ["laterWords"];
+      file.getReporter(path)(`${id} is already reached in chapter ${word.chapterId}`);
     }
   }
-  const glossedWords = [...laterWords, ...newWords];
   checkCount(file.getReporter(["glosses"]), "glossed words", glossedWords.length, GLOSS_COUNT);
   return glossedWords;
 }

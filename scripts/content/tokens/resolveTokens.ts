@@ -45,11 +45,11 @@ export function resolveTokens(tokens: OpenToken[], report: ReportError): Token[]
     const candidates = (canBeAddress ? token.candidates : nonVocative).filter(
       ({ word }) => word.id === wordIds[0]
     );
-    const forms = new Set(candidates.map(({ form }) => form));
+    const tagsByKey = new Map(candidates.map(({ form }) => [form.key, [...form.tags]]));
     return {
       text: token.text,
       wordId: wordIds[0],
-      analyses: [...forms].map((form) => [...form.tags]),
+      analyses: [...tagsByKey.values()],
       enclitic: candidates.at(0)?.enclitic,
     };
   });
