@@ -1,6 +1,6 @@
 title: Sphinx
 topic: Relativer Satzanschluss | Connecting relative
-complete: false
+complete: true
 syntax: true
 drills:
   - quis
