@@ -56,3 +56,12 @@ export const COLORS_BY_SCHEME: Record<"light" | "dark", Colors> = {
   light: lightColors,
   dark: darkColors,
 };
+
+/** League shields by tier, and avatars. The same in both schemes, under light text. */
+export const EMBLEM_COLORS = [
+  "#8A5229",
+  lightColors.correct,
+  lightColors.info,
+  lightColors.primary,
+  "#764880",
+];

@@ -6,9 +6,10 @@ import { registerApp } from "@/registerApp";
 import { createDeviceServices } from "@/services/createDeviceServices";
 
 import { registerBrowserPreview } from "./browser/registerBrowserPreview";
+import { getDevelopmentApiUrl } from "./getDevelopmentApiUrl";
 import { applyScenario } from "./scenarios/applyScenario";
 
-const deviceServices = createDeviceServices();
+const deviceServices = createDeviceServices(getDevelopmentApiUrl());
 
 if (Platform.OS === "web") {
   registerBrowserPreview(deviceServices);

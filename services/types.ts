@@ -1,15 +1,22 @@
 import type { Course } from "@/domain/course";
 
+import type { ApiClient } from "./api";
 import type { AudioPlayer } from "./audio/types";
 import type { Dialogs } from "./dialogs/types";
 import type { Haptics } from "./haptics/types";
+import type { NetworkMonitor } from "./network/types";
 import type { Reminders } from "./reminders/types";
-import type { ProgressRepository } from "./storage";
+import type { ProgressRepository, ResponseCache } from "./storage";
+import type { TokenStore } from "./token-store/types";
 
 /** Everything that the app needs from outside. An entry point supplies the implementations. */
 export type Services = {
   course: Course;
   progressRepository: ProgressRepository;
+  responseCache: ResponseCache;
+  api: ApiClient;
+  tokenStore: TokenStore;
+  networkMonitor: NetworkMonitor;
   audioPlayer: AudioPlayer;
   dialogs: Dialogs;
   haptics: Haptics;

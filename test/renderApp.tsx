@@ -7,11 +7,14 @@ import { AppProvider, DEVICE_COMPONENTS } from "@/components/app-root";
 import { FakeAudioPlayer } from "@/dev/fakes/FakeAudioPlayer";
 import { FakeDialogs } from "@/dev/fakes/FakeDialogs";
 import { FakeKeyValueStore } from "@/dev/fakes/FakeKeyValueStore";
+import { FakeNetworkMonitor } from "@/dev/fakes/FakeNetworkMonitor";
 import { FakeReminders } from "@/dev/fakes/FakeReminders";
+import { FakeTokenStore } from "@/dev/fakes/FakeTokenStore";
+import { FakeServer } from "@/dev/fakes/server";
 import { createLearner, type LearnerOptions } from "@/dev/scenarios/createLearner";
 import { createRandom } from "@/domain/exercises";
 import { course } from "@/services/course";
-import { ProgressRepository } from "@/services/storage";
+import { ProgressRepository, ResponseCache } from "@/services/storage";
 
 export const START_TIME = new Date("2027-03-10T15:00:00").getTime();
 
@@ -19,11 +22,15 @@ export const START_TIME = new Date("2027-03-10T15:00:00").getTime();
 export async function createDevice(learner?: LearnerOptions) {
   const device = {
     time: START_TIME,
+    getRandom: createRandom(1),
     course,
     storage: new FakeKeyValueStore(),
     audioPlayer: new FakeAudioPlayer(),
     dialogs: new FakeDialogs(),
     reminders: new FakeReminders(),
+    tokenStore: new FakeTokenStore(),
+    networkMonitor: new FakeNetworkMonitor(),
+    server: new FakeServer(() => START_TIME),
   };
   if (learner) {
     const repository = new ProgressRepository(device.storage, "en");
@@ -40,12 +47,16 @@ export async function renderApp(device: Device, initialUrl = "/") {
   const services = {
     course: device.course,
     progressRepository: new ProgressRepository(device.storage, "en"),
+    responseCache: new ResponseCache(device.storage),
+    api: device.server.createClient(),
+    tokenStore: device.tokenStore,
+    networkMonitor: device.networkMonitor,
     audioPlayer: device.audioPlayer,
     dialogs: device.dialogs,
     reminders: device.reminders,
     haptics: { playPattern: jest.fn() },
     getTime: () => device.time,
-    getRandom: createRandom(1),
+    getRandom: device.getRandom,
     createId: randomUUID,
   };
   const environment = { services, systemComponents: DEVICE_COMPONENTS };

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router/react-naviga
 import type { ReactNode } from "react";
 
 import { isOnboarded } from "@/domain/progress";
+import { useAutoSync } from "@/hooks/useAutoSync";
 import { useDateRefresh } from "@/hooks/useDateRefresh";
 import { useProgressStore } from "@/hooks/useProgressStore";
 import { useReminderSchedule } from "@/hooks/useReminderSchedule";
@@ -14,6 +15,7 @@ export function RootStack(): ReactNode {
   const { colors, isDark } = useTheme();
   const hasOnboarded = useProgressStore((state) => isOnboarded(state.progress));
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useAutoSync();
   useDateRefresh();
   useReminderSchedule();
 
@@ -31,6 +33,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="exercise" options={SESSION_OPTIONS} />
           <Stack.Screen name="flash" options={SESSION_OPTIONS} />
           <Stack.Screen name="word/[id]" />
+          <Stack.Screen name="account/index" />
           <Stack.Screen name="friends" />
           <Stack.Screen name="nickname" />
           <Stack.Screen name="about" />

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { registerApp } from "@/registerApp";
+import { createApiClient } from "@/services/api";
 import type { Services } from "@/services/types";
 
 import { FakeReminders } from "../fakes/FakeReminders";
@@ -8,8 +9,9 @@ import { MascotGallery } from "../gallery";
 import { applyScenario } from "../scenarios/applyScenario";
 import { BrowserTabNavigator } from "./BrowserTabNavigator";
 import { BrowserTimePicker } from "./BrowserTimePicker";
+import { browserTokenStore } from "./browserTokenStore";
 
-/** `?scenario=<name>` opens a seeded learner and `?gallery` the mascot's poses. */
+/** `?scenario=<name>` seeds a learner, `?api=<url>` sets the server, `?gallery` shows the mascot. */
 export function registerBrowserPreview(deviceServices: Services): void {
   const query = new URLSearchParams(window.location.search);
   if (query.has("gallery")) {
@@ -23,6 +25,8 @@ export function registerBrowserPreview(deviceServices: Services): void {
       requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
     },
     reminders: new FakeReminders(),
+    tokenStore: browserTokenStore,
+    api: query.has("api") ? createApiClient(query.get("api")) : deviceServices.api,
   };
   registerApp(applyScenario(services, query.get("scenario")), {
     TabNavigator: BrowserTabNavigator,

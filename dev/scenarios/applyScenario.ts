@@ -1,11 +1,14 @@
 import type { LearnerProgress } from "@/domain/progress";
 import { getDeviceLanguage } from "@/services/getDeviceLanguage";
-import { ProgressRepository } from "@/services/storage";
+import { ProgressRepository, ResponseCache } from "@/services/storage";
 import type { Services } from "@/services/types";
 
 import { FakeKeyValueStore } from "../fakes/FakeKeyValueStore";
+import { FakeTokenStore } from "../fakes/FakeTokenStore";
+import { FakeServer } from "../fakes/server";
 import { createLearner } from "./createLearner";
 import { type Scenario, SCENARIOS } from "./scenarios";
+import { seedAccount } from "./seedAccount";
 
 /** Holds a seeded learner in memory, so that a scenario never touches stored progress. */
 class ScenarioRepository extends ProgressRepository {
@@ -14,13 +17,14 @@ class ScenarioRepository extends ProgressRepository {
   constructor(
     private readonly scenario: Scenario,
     private readonly services: Services,
+    private readonly server: FakeServer,
     private readonly fakeStore = new FakeKeyValueStore()
   ) {
     super(fakeStore, getDeviceLanguage());
   }
 
   override async load(): Promise<LearnerProgress> {
-    const { learner, storageFailure } = this.scenario;
+    const { learner, account, storageFailure } = this.scenario;
     if (learner && !this.isSeeded) {
       this.isSeeded = true;
       const options = { language: getDeviceLanguage(), ...learner };
@@ -29,6 +33,9 @@ class ScenarioRepository extends ProgressRepository {
         createLearner(this.services.course, options, this.services.getTime()),
         null
       );
+      if (account) {
+        await seedAccount(this.server, { ...this.services, progressRepository: this }, account);
+      }
     }
     this.fakeStore.failReads = storageFailure === "read";
     this.fakeStore.failWrites = storageFailure === "write";
@@ -46,5 +53,15 @@ export function applyScenario(services: Services, scenarioName?: string | null):
       `Unknown scenario "${scenarioName}"; expected one of ${Object.keys(SCENARIOS).join(", ")}`
     );
   }
-  return { ...services, progressRepository: new ScenarioRepository(scenario, services) };
+  const server = new FakeServer(services.getTime);
+  const scenarioServices = {
+    ...services,
+    api: scenario.account ? server.createClient() : services.api,
+    responseCache: new ResponseCache(new FakeKeyValueStore()),
+    tokenStore: new FakeTokenStore(),
+  };
+  return {
+    ...scenarioServices,
+    progressRepository: new ScenarioRepository(scenario, scenarioServices, server),
+  };
 }

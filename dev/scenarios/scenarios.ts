@@ -1,6 +1,14 @@
 import type { LearnerOptions } from "./createLearner";
+import type { AccountOptions } from "./seedAccount";
 
-export type Scenario = { learner?: LearnerOptions; storageFailure?: "read" | "write" };
+export type Scenario = {
+  learner?: LearnerOptions;
+  /** Replaces the server with the in-memory stand-in. Requires `learner`. */
+  account?: AccountOptions;
+  storageFailure?: "read" | "write";
+};
+
+const ACTIVE_LEARNER = { chapterId: 3, streakDays: 12, todayXp: 110 };
 
 export const SCENARIOS: Record<string, Scenario | undefined> = {
   new: {},
@@ -23,6 +31,17 @@ export const SCENARIOS: Record<string, Scenario | undefined> = {
     learner: { chapterId: 71, masteryPct: 40, streakDays: 140, dueCardCount: 35, earlierXp: 7000 },
   },
   "last-boss": { learner: { chapterId: 104, streakDays: 400, dueCardCount: 12, earlierXp: 12000 } },
+  "signed-in": { learner: ACTIVE_LEARNER, account: {} },
+  "signed-in-alone": { learner: ACTIVE_LEARNER, account: { isAlone: true } },
+  "signed-out": { learner: ACTIVE_LEARNER, account: { isSignedOut: true } },
+  "signed-out-offline": {
+    learner: ACTIVE_LEARNER,
+    account: { isSignedOut: true, failureMode: "offline" },
+  },
+  "new-week": { learner: { chapterId: 3 }, account: {} },
+  offline: { learner: ACTIVE_LEARNER, account: { isCached: true, failureMode: "offline" } },
+  "server-error": { learner: ACTIVE_LEARNER, account: { failureMode: "serverError" } },
+  "session-expired": { learner: ACTIVE_LEARNER, account: { failureMode: "unauthorized" } },
   "read-failure": { storageFailure: "read" },
   "write-failure": { learner: { chapterId: 2 }, storageFailure: "write" },
 };

@@ -1,15 +1,12 @@
-import cors from "cors";
-import express from "express";
 import { MailDev } from "maildev";
 
 import { createApp } from "../src/http/app.ts";
 import { scheduleWeekClosing } from "../src/leagues/closeWeeks.ts";
 import { createLogger } from "../src/logger.ts";
 import { createContext, startHttpServer } from "../src/server.ts";
+import { allowBrowserPreview } from "./browserPreview.ts";
 import { developmentConfig as config, INBOX_PORT, SMTP_PORT } from "./config.ts";
 import { DatabaseUnreachableError, prepareDatabase } from "./databases.ts";
-
-const BROWSER_PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 try {
   await prepareDatabase(config.DATABASE_URL);
@@ -31,7 +28,6 @@ await new MailDev({
 }).start();
 
 const context = createContext(config, createLogger(config.LOG_LEVEL));
-const app = express().use(cors({ origin: BROWSER_PREVIEW_ORIGIN }), createApp(context, config));
-await startHttpServer(app, config);
+await startHttpServer(allowBrowserPreview(createApp(context, config)), config);
 scheduleWeekClosing(context);
 console.log(`API: http://localhost:${config.PORT}\nMail inbox: http://127.0.0.1:${INBOX_PORT}`);

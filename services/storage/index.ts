@@ -2,3 +2,4 @@ export { StorageReadError, type StorageReadFailure, StorageWriteError } from "./
 export type { KeyValueStore } from "./keyValueStore";
 export { ProgressRepository, type SyncBatch } from "./progressRepository";
 export type { SyncAccount } from "./shardFormat";
+export { type CacheEntry, type CacheName, ResponseCache } from "./responseCache";

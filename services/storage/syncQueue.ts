@@ -6,10 +6,10 @@ type SyncedRecord = SyncedChanges[RecordListName][number];
 /** The stored form of a part of the queue. */
 export type UnsentIds = Partial<Record<RecordListName, readonly string[]>>;
 
-const RECORD_LIST_NAMES = ["settings", "logs", "purchases", "chapters", "cards"] as const;
+export const RECORD_LIST_NAMES = ["settings", "logs", "purchases", "chapters", "cards"] as const;
 
 /** Returns an id that is unique within the record's list. */
-function getRecordId(record: SyncedRecord): string {
+export function getRecordId(record: SyncedRecord): string {
   if ("id" in record) {
     return record.id;
   }

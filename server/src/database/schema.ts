@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type NotNull, sql } from "drizzle-orm";
 import {
   bigint,
   bigserial,
@@ -7,7 +7,9 @@ import {
   index,
   integer,
   jsonb,
+  type PgTable,
   pgTable,
+  type PgUUIDBuilderInitial,
   primaryKey,
   smallint,
   text,
@@ -29,7 +31,7 @@ export const users = pgTable("users", {
 });
 
 /** Every row of a user references `users` this way, so that one DELETE removes them all. */
-const defineUserReference = () =>
+const defineUserReference = (): NotNull<PgUUIDBuilderInitial<"">> =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
@@ -84,7 +86,7 @@ export const profiles = pgTable(
 );
 
 /** A table of synced records. `record` holds the wire format. */
-const defineRecordTable = (name: string) =>
+const defineRecordTable = (name: string): PgTable =>
   pgTable(
     name,
     {

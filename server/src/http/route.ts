@@ -30,6 +30,8 @@ type Contract<Input, Output> = Readonly<{
   errors?: readonly ErrorCode[];
 }>;
 
+type AnonymousCaller = Readonly<{ addressKey: string }>;
+
 type Handler<Input, Output, Caller> = (
   context: Context,
   caller: Caller,
@@ -42,9 +44,9 @@ export type Route = Contract<unknown, unknown> &
 /** Defines a route that needs no token. Its handler receives the rate limit key of the client. */
 export function definePublicRoute<Input = undefined, Output = void>(
   contract: Contract<Input, Output>,
-  handler: Handler<Input, NoInfer<Output>, { addressKey: string }>
+  handler: Handler<Input, NoInfer<Output>, AnonymousCaller>
 ): Route {
-  const identifyCaller = async (_context: Context, request: Request) => ({
+  const identifyCaller = async (_context: Context, request: Request): Promise<AnonymousCaller> => ({
     addressKey: getAddressKey(request.ip),
   });
   return {
@@ -59,7 +61,7 @@ export function defineRoute<Input = undefined, Output = void>(
   contract: Contract<Input, Output>,
   handler: Handler<Input, NoInfer<Output>, Principal>
 ): Route {
-  const identifyCaller = ({ database }: Context, request: Request) =>
+  const identifyCaller = ({ database }: Context, request: Request): Promise<Principal> =>
     authenticateToken(database, request.headers.authorization);
   return {
     ...contract,

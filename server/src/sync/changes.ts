@@ -70,6 +70,7 @@ export function hasFutureStamp({ settings, cards }: Changes, now: number): boole
   return [...settings, ...cards].some(({ updatedAt }) => updatedAt > now);
 }
 
+/** A chapter's `updatedAt` decides no merge, and a device would never adopt a lower one. */
 export function clampStamps(changes: Changes, now: number): Changes {
   const clampStamp = <Stamped extends { updatedAt: number }>(record: Stamped): Stamped =>
     record.updatedAt > now ? { ...record, updatedAt: now } : record;
@@ -77,7 +78,6 @@ export function clampStamps(changes: Changes, now: number): Changes {
     ...changes,
     settings: changes.settings.map(clampStamp),
     cards: changes.cards.map(clampStamp),
-    chapters: changes.chapters.map(clampStamp),
   };
 }
 

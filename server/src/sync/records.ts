@@ -28,19 +28,25 @@ const displayNameSchema = textSchema.refine(
 
 const writeStampSchema = z.object({ updatedAt: timestampSchema, writeId: textSchema.max(64) });
 
-const defineSetting = <Key extends string, Value extends z.ZodType>(key: Key, value: Value) =>
-  writeStampSchema.extend({ key: z.literal(key), value });
-
 export const settingSchema = z
   .discriminatedUnion("key", [
-    defineSetting("displayName", displayNameSchema),
-    defineSetting("dailyGoalXp", dailyGoalXpSchema),
-    defineSetting("reminderTime", z.iso.time({ precision: -1 }).nullable()),
-    defineSetting("sound", z.boolean()),
-    defineSetting("language", languageSchema),
-    defineSetting("caseOrder", z.enum(["traditional", "british"])),
-    defineSetting("isDiscoverable", z.boolean()),
-    defineSetting("introducedItemTypes", z.array(idSchema).max(50)),
+    writeStampSchema.extend({ key: z.literal("displayName"), value: displayNameSchema }),
+    writeStampSchema.extend({ key: z.literal("dailyGoalXp"), value: dailyGoalXpSchema }),
+    writeStampSchema.extend({
+      key: z.literal("reminderTime"),
+      value: z.iso.time({ precision: -1 }).nullable(),
+    }),
+    writeStampSchema.extend({ key: z.literal("sound"), value: z.boolean() }),
+    writeStampSchema.extend({ key: z.literal("language"), value: languageSchema }),
+    writeStampSchema.extend({
+      key: z.literal("caseOrder"),
+      value: z.enum(["traditional", "british"]),
+    }),
+    writeStampSchema.extend({ key: z.literal("isDiscoverable"), value: z.boolean() }),
+    writeStampSchema.extend({
+      key: z.literal("introducedItemTypes"),
+      value: z.array(idSchema).max(50),
+    }),
   ])
   .meta({ id: "SettingRecord" });
 

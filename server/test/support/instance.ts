@@ -1,3 +1,4 @@
+import { allowBrowserPreview } from "../../dev/browserPreview.ts";
 import { getPort } from "../../dev/ports.ts";
 import { parseConfig } from "../../src/config.ts";
 import { createApp } from "../../src/http/app.ts";
@@ -15,7 +16,7 @@ export async function startInstance(databaseUrl: string, smtpUrl: string, getNow
   const logLines: string[] = [];
   const logger = createLogger("info", { write: (line) => logLines.push(line) });
   const context = { ...createContext(config, logger), getNow };
-  const server = await startHttpServer(createApp(context, config), config);
+  const server = await startHttpServer(allowBrowserPreview(createApp(context, config)), config);
   return {
     url: `http://127.0.0.1:${getPort(server)}`,
     context,

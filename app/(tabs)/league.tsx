@@ -1,0 +1,1 @@
+export { League as default } from "@/components/league";

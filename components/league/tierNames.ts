@@ -1,0 +1,6 @@
+const TIER_NAMES = ["Contubernium", "Centuria", "Cohors", "Legio", "Exercitus"];
+
+/** The names are Latin in every interface language. `tier` counts from 1. */
+export function getTierName(tier: number): string {
+  return TIER_NAMES[tier - 1];
+}

@@ -1,0 +1,9 @@
+export { type CloudSnapshot, downloadSnapshot } from "./cloudSnapshot";
+export {
+  keepCloudSide,
+  mergeBothSides,
+  type Migration,
+  replaceCloudSide,
+  startNewAccount,
+} from "./guestMigration";
+export { syncProgress } from "./syncProgress";

@@ -1,0 +1,292 @@
+import { randomUUID } from "node:crypto";
+
+import { createEmptyProgress, getChapterProgress } from "@/domain/progress";
+import { createSessionLog } from "@/domain/rewards";
+import { createReviewCard } from "@/domain/scheduling";
+import {
+  createApiClient,
+  MAX_PASSWORD_LENGTH,
+  MAX_SEARCH_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  MIN_SEARCH_LENGTH,
+  resetCodeSchema,
+} from "@/services/api";
+
+import { createCredentials } from "./createSyncDevice";
+import { SERVERS } from "./servers";
+
+const EMPTY_PROGRESS = createEmptyProgress("en");
+const NO_CHANGES = { settings: [], cards: [], chapters: [], logs: [], purchases: [] };
+const TOMORROW = Date.now() + 86_400_000;
+
+const createSetting = (key, value) => ({ key, value, updatedAt: 1, writeId: "a" });
+const createChapter = (fields) => ({ ...getChapterProgress(EMPTY_PROGRESS, 1), ...fields });
+const createCard = (fields = {}) => ({
+  ...createReviewCard({ id: "rosa", targetId: "rosa", skill: "vocab", chapterId: 1 }, 0),
+  ...fields,
+});
+const createLog = (fields = {}) => ({
+  ...createSessionLog(
+    EMPTY_PROGRESS,
+    {
+      id: randomUUID(),
+      kind: "lesson",
+      chapterId: 1,
+      correct: 9,
+      total: 10,
+      usedHelp: false,
+      startedAt: Date.now(),
+    },
+    Date.now()
+  ),
+  ...fields,
+});
+const createUpload = (changes, fields = {}) => ({
+  syncEpoch: 1,
+  cursor: 0,
+  changes: { ...NO_CHANGES, ...changes },
+  summary: { rank: "discipulus", streakDays: 0, streakExpiresAt: null },
+  ...fields,
+});
+const getOutcome = (request) =>
+  request.then(
+    () => "ok",
+    ({ code }) => code
+  );
+
+describe.each(SERVERS)("%s", (_name, startServer) => {
+  let server;
+  let api;
+  beforeAll(async () => {
+    server = await startServer();
+    api = createApiClient(server.url, server.fetch);
+  });
+  afterAll(() => server.stop());
+
+  async function signUp() {
+    const credentials = createCredentials();
+    const session = await api.signUp(credentials);
+    const upload = (changes, fields?) =>
+      api.uploadChanges(session.token, createUpload(changes, fields));
+    return { ...session, credentials, upload };
+  }
+
+  test("signs in with an address in another case", async () => {
+    const { credentials, userId, email } = await signUp();
+
+    const session = await api.signIn({ ...credentials, email: ` ${email.toUpperCase()} ` });
+
+    expect(session).toEqual({ token: expect.any(String), userId, email });
+  });
+
+  test("refuses a taken address", async () => {
+    expect(await getOutcome(api.signUp((await signUp()).credentials))).toBe("email_taken");
+  });
+
+  test("refuses a wrong password", async () => {
+    const { email } = await signUp();
+
+    expect(await getOutcome(api.signIn({ email, password: "wrong" }))).toBe("invalid_credentials");
+  });
+
+  test.each([
+    [{ email: "flavia@" }, "invalid_email"],
+    [{ password: "x".repeat(MIN_PASSWORD_LENGTH - 1) }, "invalid_password"],
+    [{ password: "x".repeat(MIN_PASSWORD_LENGTH) }, "ok"],
+    [{ password: "x".repeat(MAX_PASSWORD_LENGTH) }, "ok"],
+    [{ password: "x".repeat(MAX_PASSWORD_LENGTH + 1) }, "invalid_password"],
+  ])("applies the app's credential rule %#", async (fields, expected) => {
+    expect(await getOutcome(api.signUp({ ...createCredentials(), ...fields }))).toBe(expected);
+  });
+
+  test.each([
+    [MIN_SEARCH_LENGTH - 1, "invalid_request"],
+    [MIN_SEARCH_LENGTH, "ok"],
+    [MAX_SEARCH_LENGTH, "ok"],
+    [MAX_SEARCH_LENGTH + 1, "invalid_request"],
+  ])("answers a search of %i characters with %s", async (length, expected) => {
+    const { token } = await signUp();
+
+    expect(await getOutcome(api.searchLearners(token, "x".repeat(length)))).toBe(expected);
+  });
+
+  test("revokes the token on sign-out", async () => {
+    const { token } = await signUp();
+
+    await api.signOut(token);
+
+    expect(await getOutcome(api.getLeague(token))).toBe("unauthorized");
+  });
+
+  test("invalidates token and credentials on deletion", async () => {
+    const { token, credentials } = await signUp();
+
+    await api.deleteAccount(token);
+
+    expect(await getOutcome(api.getLeague(token))).toBe("unauthorized");
+    expect(await getOutcome(api.signIn(credentials))).toBe("invalid_credentials");
+  });
+
+  test("resets the password once and revokes earlier tokens", async () => {
+    const { token, email } = await signUp();
+    await api.requestPasswordReset(email, "de");
+    const code = resetCodeSchema.parse(await server.readResetCode(email));
+    const confirmation = { email, code, password: "new password" };
+
+    await api.confirmPasswordReset(confirmation);
+
+    expect(await getOutcome(api.signIn(confirmation))).toBe("ok");
+    expect(await getOutcome(api.getLeague(token))).toBe("unauthorized");
+    expect(await getOutcome(api.confirmPasswordReset(confirmation))).toBe("invalid_reset_code");
+  });
+
+  test("accepts a reset request for an unknown address", async () => {
+    expect(await getOutcome(api.requestPasswordReset("nobody@example.com", "en"))).toBe("ok");
+  });
+
+  test("starts an account empty, in epoch 1", async () => {
+    expect(await api.downloadChanges((await signUp()).token, 0)).toEqual({
+      syncEpoch: 1,
+      cursor: 0,
+      hasMore: false,
+      changes: NO_CHANGES,
+      summary: { rank: "discipulus", streakDays: 0, streakExpiresAt: null },
+    });
+  });
+
+  test("stores a repeated upload once", async () => {
+    const { token, upload } = await signUp();
+    const changes = {
+      settings: [createSetting("sound", false)],
+      cards: [createCard()],
+      chapters: [createChapter({})],
+      logs: [createLog()],
+      purchases: [{ id: "p", purchasedAt: 1, localDate: "2027-03-10" }],
+    };
+
+    await upload(changes);
+    await upload(changes);
+
+    expect((await api.downloadChanges(token, 0)).changes).toEqual(changes);
+  });
+
+  test("returns the winning versions", async () => {
+    const { upload } = await signUp();
+    await upload({
+      cards: [createCard({ updatedAt: 2 })],
+      chapters: [createChapter({ targetScores: { a: 2 }, testPassed: true })],
+    });
+
+    const result = await upload({
+      cards: [createCard({ updatedAt: 1 })],
+      chapters: [createChapter({ targetScores: { a: 1, b: 1 } })],
+    });
+
+    expect(result).toMatchObject({
+      cursor: 0,
+      hasMore: true,
+      changes: {
+        cards: [{ updatedAt: 2 }],
+        chapters: [{ targetScores: { a: 2, b: 1 }, testPassed: true }],
+      },
+    });
+  });
+
+  test("downloads only the changes after a cursor", async () => {
+    const { token, upload } = await signUp();
+    const { cursor } = await upload({ logs: [createLog()] });
+    await upload({ logs: [createLog({ id: "later" })] });
+
+    expect((await api.downloadChanges(token, cursor)).changes.logs).toMatchObject([
+      { id: "later" },
+    ]);
+  });
+
+  test("clamps a future stamp, and only with the current cursor", async () => {
+    const { upload } = await signUp();
+    const changes = { cards: [createCard({ updatedAt: TOMORROW })] };
+
+    expect((await upload(changes)).changes.cards[0].updatedAt).toBeLessThan(TOMORROW);
+    expect(await getOutcome(upload(changes))).toBe("stale_cursor");
+  });
+
+  test("rejects a session above the XP limit and stores the rest", async () => {
+    const result = await (
+      await signUp()
+    ).upload({ logs: [createLog({ xp: 201 }), createLog({ xp: 200 })] });
+
+    expect(result).toMatchObject({
+      rejected: [{ collection: "logs", index: 0 }],
+      changes: { logs: [{ xp: 200 }] },
+    });
+  });
+
+  test("replaces all records and then refuses the old epoch", async () => {
+    const { token, upload } = await signUp();
+    await upload({ logs: [createLog()] });
+
+    await api.replaceProgress(token, createUpload({ cards: [createCard()] }));
+
+    expect(await api.downloadChanges(token, 0)).toMatchObject({
+      syncEpoch: 2,
+      changes: { logs: [], cards: [{ id: "rosa" }] },
+    });
+    expect(await getOutcome(upload({}))).toBe("stale_epoch");
+  });
+
+  test("joins a league with the first XP of the week", async () => {
+    const { token, userId, upload } = await signUp();
+    await upload({ logs: [createLog({ startedAt: 0 })] });
+    expect(await api.getLeague(token)).toMatchObject({ tier: 1, members: [], lastWeek: null });
+
+    await upload({ logs: [createLog({ xp: 200 }), createLog({ xp: 100 })] });
+
+    const { members, weekEndsAt } = await api.getLeague(token);
+    expect(members[0]).toMatchObject({ userId, weeklyXp: 300, position: 1, nextTier: 2 });
+    expect(new Date(weekEndsAt).toUTCString()).toMatch(/^Mon, .* 00:00:00 GMT$/);
+  });
+
+  test("finds, follows and unfollows a learner", async () => {
+    const [{ token }, friend] = [await signUp(), await signUp()];
+    await friend.upload(
+      { settings: [createSetting("displayName", "Cornēlia 100%")], logs: [createLog()] },
+      { summary: { rank: "tiro", streakDays: 4, streakExpiresAt: TOMORROW } }
+    );
+    const expected = [
+      {
+        userId: friend.userId,
+        displayName: "Cornēlia 100%",
+        rank: "tiro",
+        weeklyXp: 10,
+        streakDays: 4,
+      },
+    ];
+
+    expect(await api.searchLearners(token, "cornelia 100%")).toEqual(expected);
+    await api.followLearner(token, friend.userId);
+    expect(await api.listFriends(token)).toEqual(expected);
+    await api.unfollowLearner(token, friend.userId);
+    expect(await api.listFriends(token)).toEqual([]);
+  });
+
+  test("shows a lapsed streak as 0", async () => {
+    const [{ token }, friend] = [await signUp(), await signUp()];
+    await friend.upload({}, { summary: { rank: "tiro", streakDays: 4, streakExpiresAt: 1 } });
+    await api.followLearner(token, friend.userId);
+
+    expect(await api.listFriends(token)).toMatchObject([{ rank: "tiro", streakDays: 0 }]);
+  });
+
+  test("hides a learner who is not discoverable", async () => {
+    const [{ token }, friend] = [await signUp(), await signUp()];
+    await api.followLearner(token, friend.userId);
+
+    await friend.upload({
+      settings: [createSetting("displayName", "Tacita"), createSetting("isDiscoverable", false)],
+    });
+
+    expect(await api.searchLearners(token, "Tacita")).toEqual([]);
+    expect(await api.listFriends(token)).toEqual([]);
+    expect(await getOutcome(api.followLearner(token, friend.userId))).toBe("user_not_found");
+  });
+});
