@@ -18,69 +18,6 @@ inesse:
   verb: inesse, īnsum, īnfuī
   de: darin sein, enthalten sein | drin sein, drinnen sein, sein in, innewohnen, darin liegen, stecken (in), sich befinden (in)
   en: be in, be inside | be contained (in), be present (in), be within, be on, belong to
-  forms:
-    pres inf act: inesse
-    perf inf act: īnfuisse
-    pres ind act 1 sg: īnsum
-    pres ind act 2 sg: ines
-    pres ind act 3 sg: inest
-    pres ind act 1 pl: īnsumus
-    pres ind act 2 pl: inestis
-    pres ind act 3 pl: īnsunt
-    impf ind act 1 sg: ineram
-    impf ind act 2 sg: inerās
-    impf ind act 3 sg: inerat
-    impf ind act 1 pl: inerāmus
-    impf ind act 2 pl: inerātis
-    impf ind act 3 pl: inerant
-    fut ind act 1 sg: inerō
-    fut ind act 2 sg: ineris
-    fut ind act 3 sg: inerit
-    fut ind act 1 pl: inerimus
-    fut ind act 2 pl: ineritis
-    fut ind act 3 pl: inerunt
-    perf ind act 1 sg: īnfuī
-    perf ind act 2 sg: īnfuistī
-    perf ind act 3 sg: īnfuit
-    perf ind act 1 pl: īnfuimus
-    perf ind act 2 pl: īnfuistis
-    perf ind act 3 pl: īnfuērunt
-    plup ind act 1 sg: īnfueram
-    plup ind act 2 sg: īnfuerās
-    plup ind act 3 sg: īnfuerat
-    plup ind act 1 pl: īnfuerāmus
-    plup ind act 2 pl: īnfuerātis
-    plup ind act 3 pl: īnfuerant
-    futp ind act 1 sg: īnfuerō
-    futp ind act 2 sg: īnfueris
-    futp ind act 3 sg: īnfuerit
-    futp ind act 1 pl: īnfuerimus
-    futp ind act 2 pl: īnfueritis
-    futp ind act 3 pl: īnfuerint
-    pres subj act 1 sg: īnsim
-    pres subj act 2 sg: īnsīs
-    pres subj act 3 sg: īnsit
-    pres subj act 1 pl: īnsīmus
-    pres subj act 2 pl: īnsītis
-    pres subj act 3 pl: īnsint
-    impf subj act 1 sg: inessem
-    impf subj act 2 sg: inessēs
-    impf subj act 3 sg: inesset
-    impf subj act 1 pl: inessēmus
-    impf subj act 2 pl: inessētis
-    impf subj act 3 pl: inessent
-    perf subj act 1 sg: īnfuerim
-    perf subj act 2 sg: īnfueris
-    perf subj act 3 sg: īnfuerit
-    perf subj act 1 pl: īnfuerimus
-    perf subj act 2 pl: īnfueritis
-    perf subj act 3 pl: īnfuerint
-    plup subj act 1 sg: īnfuissem
-    plup subj act 2 sg: īnfuissēs
-    plup subj act 3 sg: īnfuisset
-    plup subj act 1 pl: īnfuissēmus
-    plup subj act 2 pl: īnfuissētis
-    plup subj act 3 pl: īnfuissent
 
 malum-evil:
   noun: malum, malī n.

@@ -10,6 +10,7 @@ test.each([
   ["abesse, absum, āfuī", "absum, abes, abest, absumus, abestis, absunt"],
   ["posse, possum, potuī", "possum, potes, potest, possumus, potestis, possunt"],
   ["prōdesse, prōsum, prōfuī", "prōsum, prōdes, prōdest, prōsumus, prōdestis, prōsunt"],
+  ["inesse, īnsum, īnfuī", "īnsum, ines, inest, īnsumus, inestis, īnsunt"],
   [IRE, "eō, īs, it, īmus, ītis, eunt"],
   ["nequīre, nequeō, nequīvī", "nequeō, nequīs, nequit, nequīmus, nequītis, nequeunt"],
   [FERRE, "ferō, fers, fert, ferimus, fertis, ferunt"],

@@ -58,6 +58,14 @@ export const IRREGULAR_CONJUGATIONS = {
       imperative: "_ prōd-es | _ prōd-este",
     },
   },
+  inesse: {
+    inflectionClass: "verb-esse-compound",
+    imperfectSign: "in-erā",
+    future: { type: "ō", prefix: "in-er" },
+    subjunctiveSign: "īn-sī",
+    imperfectSubjunctiveSign: "in-essē",
+    active: { infinitive: "in-esse", present: "īn-sum in-es in-est | īn-sumus in-estis īn-sunt" },
+  },
   ire: {
     inflectionClass: "verb-ire-compound",
     prefixPattern:
