@@ -37,7 +37,7 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: [
-        "<rootDir>/{constants,domain,services,stores,scripts,locales,dev,test}/**/*.test.ts",
+        "<rootDir>/{components,constants,domain,services,stores,scripts,locales,dev,test}/**/*.test.ts",
       ],
       moduleNameMapper,
       transformIgnorePatterns,

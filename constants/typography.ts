@@ -8,6 +8,8 @@ export const FONTS = {
   inscription: "Cinzel_700Bold",
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 export const TYPE_SCALE = {
   display: { fontFamily: FONTS.bold, fontSize: 36, lineHeight: 46 },
   largeTitle: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 36 },

@@ -16,7 +16,7 @@ const RESULT_DURATIONS_MS = { correct: 300, incorrect: 1400 };
 
 export function FlashRound({ state }: FlashRoundProps): ReactNode {
   const { t } = useTranslation();
-  const { session, itemIndex, answeredItems, summary, advanceItem } = state;
+  const { session, itemIndex, answeredItems, advanceItem } = state;
   const item = session.items[itemIndex];
   const answeredItem = answeredItems.at(itemIndex);
   const result = answeredItem && (answeredItem.isCorrect ? "correct" : "incorrect");

@@ -52,7 +52,7 @@ export function ItemPrompt({ item, hasMascot, reactionPose, tip }: ItemPromptPro
       {hasMascot ? (
         <MascotRow pose={reactionPose ?? (tip ? "explain" : restingPose)}>{content}</MascotRow>
       ) : (
-        <Card>{content}</Card>
+        <Card style={styles.card}>{content}</Card>
       )}
       {tipText && (
         <Card color="infoSurface" style={styles.tip}>
@@ -79,6 +79,7 @@ function formatInstruction(item: ExerciseItem, t: TFunction): string {
 }
 
 const styles = StyleSheet.create({
+  card: { padding: SPACING.xl },
   tip: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
   tipText: { flexShrink: 1 },
 });

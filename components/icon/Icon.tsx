@@ -12,7 +12,7 @@ export function Icon({ name, size = 24, color = "textPrimary" }: IconProps): Rea
   const { colors } = useTheme();
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
       <Path
         d={ICON_PATHS[name]}
         fill="none"

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { isLastDayOfMonth, isMonday, isSunday, parseISO } from "date-fns";
 import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -38,8 +38,8 @@ export function StreakDay({ date }: StreakDayProps): ReactNode {
   }
 
   const status = getStatus(0);
-  const isBandStart = !status || !getStatus(-1) || day.getDay() === 1;
-  const isBandEnd = !status || !getStatus(1) || day.getDay() === 0;
+  const isBandStart = !status || !getStatus(-1) || isMonday(day) || date.day === 1;
+  const isBandEnd = !status || !getStatus(1) || isSunday(day) || isLastDayOfMonth(day);
   const label =
     formatDate(day, "PPP", i18n) + (status ? `: ${t(`profile.dayStatus.${status}`)}` : "");
 

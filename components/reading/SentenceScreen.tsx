@@ -24,7 +24,7 @@ type SentenceScreenProps = {
   onNext: () => void;
 };
 
-const MASCOT_HEIGHT_FRACTION = 0.16;
+const MASCOT_WIDTH_FRACTION = 0.38;
 
 export function SentenceScreen({
   text,
@@ -34,7 +34,7 @@ export function SentenceScreen({
   onNext,
 }: SentenceScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const language = useSetting("language");
   const message = useMascotMessage({ kind: "readingIntro" });
   const [tappedToken, setTappedToken] = useState<Token | null>(null);
@@ -77,7 +77,7 @@ export function SentenceScreen({
       keepsEndVisible={selectedToken !== undefined || isTranslated}
     >
       <Landscape style={styles.landscape}>
-        <LearnerMascot pose={message.pose} size={height * MASCOT_HEIGHT_FRACTION} />
+        <LearnerMascot pose={message.pose} size={width * MASCOT_WIDTH_FRACTION} />
       </Landscape>
       <View>
         <Text variant="overline" color="textMuted">
@@ -112,7 +112,7 @@ export function SentenceScreen({
 }
 
 const styles = StyleSheet.create({
-  landscape: { borderRadius: RADIUS.card, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  landscape: { borderRadius: RADIUS.card, aspectRatio: 1.8, paddingBottom: SPACING.xs },
   navigation: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   nextButton: { flex: 1 },
 });

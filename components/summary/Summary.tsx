@@ -31,7 +31,10 @@ export function Summary({ summary, onReplayMistakes }: SummaryProps): ReactNode 
   useAnnouncement(`${message.headline} ${message.body}`);
 
   return (
-    <Screen footer={<SummaryActions summary={summary} />}>
+    <Screen
+      footer={<SummaryActions summary={summary} />}
+      contentStyle={{ justifyContent: "center" }}
+    >
       <View>
         <Celebration
           pose={message.pose}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
-import { FONTS, TYPE_SCALE, type TextVariant } from "@/constants/typography";
+import { FONTS, MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 export type TextProps = NativeTextProps & {
@@ -12,7 +12,6 @@ export type TextProps = NativeTextProps & {
   isCentered?: boolean;
 };
 
-const MAX_FONT_SCALE = 2;
 /** Headings stop growing at this size, so that a long word still fits the screen width. */
 const MAX_FONT_SIZE = 44;
 

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ListRow } from "@/components/grouped-list";
+import { Text } from "@/components/text";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typography";
 import type { Word } from "@/domain/course";
 import { getStrengthLevel } from "@/domain/scheduling";
 import { useSetting } from "@/hooks/useSetting";
@@ -13,9 +15,14 @@ import { useTheme } from "@/hooks/useTheme";
 import { StrengthMeter } from "./StrengthMeter";
 import { useReviewCard } from "./useReviewCard";
 
-type WordRowProps = { word: Word; isFirst: boolean; isLast: boolean };
+type WordRowProps = { word: Word; height: number; isFirst: boolean; isLast: boolean };
 
-export function WordRow({ word, isFirst, isLast }: WordRowProps): ReactNode {
+export function getWordRowHeight(fontScale: number): number {
+  const textHeight = TYPE_SCALE.headline.lineHeight + TYPE_SCALE.callout.lineHeight;
+  return Math.ceil(textHeight * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * SPACING.md;
+}
+
+export function WordRow({ word, height, isFirst, isLast }: WordRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
@@ -26,7 +33,7 @@ export function WordRow({ word, isFirst, isLast }: WordRowProps): ReactNode {
     <View
       style={[
         styles.row,
-        { backgroundColor: colors.surface },
+        { height, backgroundColor: colors.surface },
         isFirst && styles.firstRow,
         isLast && styles.lastRow,
       ]}
@@ -34,11 +41,14 @@ export function WordRow({ word, isFirst, isLast }: WordRowProps): ReactNode {
       {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
       <ListRow
         title={word.lemma}
-        subtitle={meanings}
         accessibilityLabel={`${word.lemma}: ${meanings}. ${t(`words.strength.level${level}`)}`}
         trailing={<StrengthMeter level={level} style={styles.meter} />}
         onPress={() => router.navigate(`/word/${word.id}`)}
-      />
+      >
+        <Text variant="callout" color="textMuted" numberOfLines={1}>
+          {meanings}
+        </Text>
+      </ListRow>
     </View>
   );
 }
