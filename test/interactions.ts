@@ -4,10 +4,10 @@ export async function advanceTimers(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Presses a button and lets the promises that it starts settle. */
+/** Presses a button, lets the promises that it starts settle, and outlasts a double tap. */
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTimers();
+  await advanceTimers(300);
 }
 
 export function typeText(label: string, text: string) {

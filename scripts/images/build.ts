@@ -4,6 +4,8 @@ import path from "node:path";
 
 import { chromium, type Page } from "@playwright/test";
 
+import { findChromium } from "../findChromium";
+
 type ImageDefinition = {
   name: string;
   sourceFile: string;
@@ -61,7 +63,7 @@ async function renderImage(page: Page, image: ImageDefinition): Promise<void> {
 }
 
 async function buildImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {

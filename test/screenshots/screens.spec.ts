@@ -27,6 +27,9 @@ for (const language of ["en", "de"] as const) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(LAYOUT_DELAY_MS);
+            await page.waitForFunction(() =>
+              [...document.images].every((image) => image.complete || image.loading === "lazy")
+            );
             await page.screenshot({
               path: `screenshots/${language}-${viewport.width}-${colorScheme}/${name}.png`,
             });

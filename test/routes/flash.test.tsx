@@ -1,0 +1,46 @@
+import { screen } from "@testing-library/react-native";
+
+import { advanceTimers, pressButton } from "../interactions";
+import { createDevice, renderApp } from "../renderApp";
+import { enterAnswer } from "../sessionDriver";
+
+/** Starts a round and gives one answer for each of `results`. */
+async function playRound(results) {
+  const device = await createDevice({ chapterId: 3 });
+  await renderApp(device, "/flash");
+  await pressButton("Start");
+  for (let second = 0; second < 3; second++) {
+    await advanceTimers(1000);
+  }
+  for (const isCorrect of results) {
+    await enterAnswer(isCorrect);
+    await advanceTimers(1400);
+  }
+  return device;
+}
+
+async function advanceClock(device, durationMs) {
+  device.time += durationMs;
+  await advanceTimers(500);
+}
+
+test("the timer follows the clock across time in the background", async () => {
+  await advanceClock(await playRound([]), 45_000);
+
+  expect(screen.getByLabelText("Seconds left: 15")).toBeOnTheScreen();
+});
+
+test("after 60 seconds each right answer is worth 1 XP", async () => {
+  await advanceClock(await playRound([true, false, true]), 60_000);
+
+  expect(screen.getByLabelText("XP: +2")).toBeOnTheScreen();
+});
+
+test("the next round shows the personal best", async () => {
+  await advanceClock(await playRound([true, true, true]), 60_000);
+  await advanceTimers(300);
+  await pressButton("Play again");
+
+  expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Personal best: 3")).toBeOnTheScreen();
+});

@@ -1,0 +1,32 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton } from "../interactions";
+import { createDevice, renderApp } from "../renderApp";
+import { answerItems } from "../sessionDriver";
+import { readStoredProgress } from "../storedProgress";
+
+test("a failed read shows an error, and Retry finds the progress intact", async () => {
+  const device = await createDevice({ chapterId: 3, streakDays: 4 });
+  device.storage.failReads = true;
+  await renderApp(device);
+  expect(screen.getByText("I can’t open your progress")).toBeOnTheScreen();
+
+  device.storage.failReads = false;
+  await pressButton("Retry");
+
+  expect(screen.getByLabelText("Streak: 4 days")).toBeOnTheScreen();
+});
+
+test("a failed write shows an error, and Retry saves every answer", async () => {
+  const device = await createDevice({ chapterId: 1 });
+  await renderApp(device, "/exercise?kind=lesson&chapterId=1&setId=1.1");
+  device.storage.failWrites = true;
+  await answerItems(3);
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+
+  device.storage.failWrites = false;
+  await pressButton("Retry");
+
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+  expect((await readStoredProgress(device)).recentAnswers).toHaveLength(3);
+});
