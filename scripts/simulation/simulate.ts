@@ -1,6 +1,8 @@
 import { type ExerciseSkill, SKILLS } from "@/domain/exercises";
 import { course } from "@/services/course";
 
+import { printTarget } from "../printTarget";
+import { getMedian } from "../statistics";
 import { AVERAGE, FLAWLESS, TESTS_ONLY, WEAK_IN_FORMS, WEAK_IN_VOCAB } from "./profiles";
 import {
   type CourseRun,
@@ -14,12 +16,6 @@ const MAX_MEDIAN_SESSION_COUNT = 14;
 const WEAK_SKILL_SHARE = 0.6;
 const MIN_ADAPTED_SESSION_SHARE = 0.9;
 const MEDIAN_REVIEW_LIMIT = 50;
-
-function getMedian(values: readonly number[]): number {
-  const sorted = [...values].sort((left, right) => left - right);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
 
 function getShare<Value>(values: readonly Value[], expected: Value): number {
   return values.filter((value) => value === expected).length / values.length;
@@ -43,13 +39,6 @@ function printRun(run: CourseRun): void {
   cards due per day     ${formatSpread(run.dueCounts)}
   mix                   ${formatSkillShares((skill) => getShare(skills, skill))}
 `);
-}
-
-function printTarget(isMet: boolean, description: string): void {
-  console.log(`${(isMet ? "ok" : "MISSED").padEnd(7)}${description}`);
-  if (!isMet) {
-    process.exitCode = 1;
-  }
 }
 
 function printMixTarget({ profile, sessionSkills }: CourseRun, weakSkill: ExerciseSkill): void {

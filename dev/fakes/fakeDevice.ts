@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+
+import type { Course } from "@/domain/course";
+import { createRandom } from "@/domain/exercises";
+import { course } from "@/services/course";
+import { ProgressRepository, ResponseCache } from "@/services/storage";
+import type { Services } from "@/services/types";
+
+import { createLearner, type LearnerOptions } from "../scenarios/createLearner";
+import { FakeAudioPlayer } from "./FakeAudioPlayer";
+import { FakeDialogs } from "./FakeDialogs";
+import { FakeKeyValueStore } from "./FakeKeyValueStore";
+import { FakeNetworkMonitor } from "./FakeNetworkMonitor";
+import { FakeReminders } from "./FakeReminders";
+import { FakeTokenStore } from "./FakeTokenStore";
+import { FakeServer } from "./server";
+
+export const START_TIME = new Date("2027-03-10T15:00:00").getTime();
+
+/** The parts of a phone that outlive an app launch, for tests and benchmarks under Node. */
+export type FakeDevice = {
+  time: number;
+  getRandom: () => number;
+  course: Course;
+  storage: FakeKeyValueStore;
+  audioPlayer: FakeAudioPlayer;
+  dialogs: FakeDialogs;
+  reminders: FakeReminders;
+  tokenStore: FakeTokenStore;
+  networkMonitor: FakeNetworkMonitor;
+  server: FakeServer;
+};
+
+/** Without `learner` the device has a fresh install. */
+export async function createFakeDevice(learner?: LearnerOptions): Promise<FakeDevice> {
+  const storage = new FakeKeyValueStore();
+  if (learner) {
+    const repository = new ProgressRepository(storage, "en");
+    await repository.load();
+    await repository.replaceAll(createLearner(course, learner, START_TIME), null);
+  }
+  return {
+    time: START_TIME,
+    getRandom: createRandom(1),
+    course,
+    storage,
+    audioPlayer: new FakeAudioPlayer(),
+    dialogs: new FakeDialogs(),
+    reminders: new FakeReminders(),
+    tokenStore: new FakeTokenStore(),
+    networkMonitor: new FakeNetworkMonitor(),
+    server: new FakeServer(() => START_TIME),
+  };
+}
+
+/** Returns the services of one app launch on `device`. */
+export function createFakeServices(device: FakeDevice): Services {
+  return {
+    ...device,
+    progressRepository: new ProgressRepository(device.storage, "en"),
+    responseCache: new ResponseCache(device.storage),
+    api: device.server.createClient(),
+    haptics: { playPattern: () => {} },
+    getTime: () => device.time,
+    createId: randomUUID,
+  };
+}
