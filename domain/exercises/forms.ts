@@ -1,5 +1,5 @@
 import type { Word } from "@/domain/course";
-import { findForm, type Form, type Tag } from "@/domain/latin";
+import { findForm, findForms, type Form, matchesForm, stripMacra, type Tag } from "@/domain/latin";
 
 import type { SplitForm } from "./types";
 
@@ -12,8 +12,15 @@ export function getForm(word: Word, tags: readonly Tag[]): Form {
   return form;
 }
 
+/** True if `text` spells any form of `word` that has `tags`. */
+export function matchesCell(text: string, word: Word, tags: readonly Tag[]): boolean {
+  return findForms(word, tags).some((form) => matchesForm(text, form));
+}
+
+/** A form whose stem has no vowel (h-oc, qu-em, s-unt) is learnt whole and gets no ending. */
 export function splitForm({ stem, ending }: Form): SplitForm {
-  return { stem, ending };
+  const hasVowel = /[aeiouy]/i.test(stripMacra(stem).replace("qu", ""));
+  return hasVowel ? { stem, ending } : { stem: stem + ending, ending: "" };
 }
 
 /** Counts the tags that only one of the two lists has. */

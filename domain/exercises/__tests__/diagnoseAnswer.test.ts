@@ -1,3 +1,5 @@
+import { course } from "@/services/course";
+
 import { diagnoseAnswer } from "..";
 import {
   createFixtureFormItem,
@@ -25,6 +27,14 @@ test.each([
     isCorrect: false,
     diagnosis: { kind: "otherForm", givenTags },
   });
+});
+
+test("does not name a form that is not introduced yet", () => {
+  const item = createFixtureFormItem("amare", "present indicative active third singular");
+
+  expect(
+    diagnoseAnswer(course, { ...item, scopeChapterId: 5 }, { type: "text", text: "amet" }).kind
+  ).toBe("unrecognized");
 });
 
 test("reads a choice with its macra", () => {

@@ -2,7 +2,7 @@ import { parseTags } from "@/domain/latin";
 import { course } from "@/services/course";
 
 import { listDisplayTags } from "../displayTags";
-import { createInitialLettersHint } from "../items/hints";
+import { createFormPrefixHint, createWordPrefixHint } from "../items/hints";
 import { createWordChoiceItem } from "../items/wordItems";
 import { createFixtureContext, createFixtureFormItem, fixtureCourse } from "./fixtureCourse";
 import { SEEDS } from "./sessionHelpers";
@@ -78,9 +78,21 @@ test.each([
   ["ā", "", 1],
   ["-que", "q", 3],
 ])("the hint for %j reveals %j", (solution, prefix, letterCount) => {
-  expect(createInitialLettersHint(solution)).toEqual({
+  expect(createWordPrefixHint(solution, () => false)).toEqual({
     kind: "initialLetters",
     prefix,
     letterCount,
   });
+});
+
+test("a hint stops before a prefix that is itself an answer", () => {
+  expect(createWordPrefixHint("etiam", (text) => text === "et").prefix).toBe("e");
+});
+
+test.each([
+  ["cucurrī", "currere", "cuc"],
+  ["possunt", "posse", "possu"],
+  ["ēgī", "agere", "ē"],
+])("the hint for the form %j of %j reveals %j", (solution, lemma, prefix) => {
+  expect(createFormPrefixHint(solution, lemma, () => false).prefix).toBe(prefix);
 });

@@ -1,6 +1,6 @@
 import type { Course } from "@/domain/course";
-import { findForms, matchesForm } from "@/domain/latin";
 
+import { matchesCell } from "../forms";
 import type { Answer, AnswerCheck, ExerciseItem, TextItem, TypeFormItem } from "../types";
 import { CORRECT, INCORRECT } from "./answerChecks";
 import { findTileError } from "./tiles";
@@ -23,8 +23,7 @@ export function canSubmitAnswer(answer: Answer): boolean {
 
 function checkTypedForm(course: Course, item: TypeFormItem, input: string): AnswerCheck {
   const text = extractTypedForm(item, input);
-  const forms = findForms(course.getWord(item.wordId), item.tags);
-  return forms.some((form) => matchesForm(text, form)) ? CORRECT : INCORRECT;
+  return matchesCell(text, course.getWord(item.wordId), item.tags) ? CORRECT : INCORRECT;
 }
 
 function checkText(course: Course, item: TextItem, input: string): AnswerCheck {

@@ -16,9 +16,6 @@ import { getTagDistance, splitForm } from "../forms";
 import type { Diagnosis, ItemBase } from "../types";
 import { summarizeWord } from "../wordSummary";
 
-/** Added to the tag distance, which is always smaller, to rank analyses. */
-const UNINTRODUCED_FORM_PENALTY = 100;
-
 type FormAttempt = Readonly<{
   text: string;
   word: Word;
@@ -29,16 +26,15 @@ type FormAttempt = Readonly<{
   requiresSingleReading?: boolean;
 }>;
 
-/** Reads `text` as the form of `word` nearest to `expected`, preferring introduced forms. */
+/** Reads `text` as the introduced form of `word` nearest to `expected`. */
 export function diagnoseOtherForm(
   course: Course,
   { scopeChapterId }: ItemBase,
   { text, word, expected, requiresMacra, requiresSingleReading }: FormAttempt
 ): Diagnosis | undefined {
-  const getRank = ({ form }: Analysis): number =>
-    getTagDistance(form.tags, expected.tags) +
-    (course.isFormIntroduced(word, form.tags, scopeChapterId) ? 0 : UNINTRODUCED_FORM_PENALTY);
+  const getRank = ({ form }: Analysis): number => getTagDistance(form.tags, expected.tags);
   const analyses = analyzeLexemeForm(text, word)
+    .filter(({ form }) => course.isFormIntroduced(word, form.tags, scopeChapterId))
     .filter(({ spelling }) => !requiresMacra || normalizeLatin(spelling) === normalizeLatin(text))
     .sort((left, right) => getRank(left) - getRank(right));
   const nearest = analyses.at(0);
@@ -70,7 +66,8 @@ export function diagnoseMalformation(
   expected: Form
 ): Diagnosis | undefined {
   const malformation = analyzeMalformation(text, word, expected);
-  if (!malformation) {
+  // A real form that is not introduced yet (amet) must not be called malformed.
+  if (!malformation || analyzeLexemeForm(text, word).length > 0) {
     return undefined;
   }
   if (malformation.kind === "wrongStem") {

@@ -4,14 +4,14 @@ import type { AnswerMode } from "@/domain/progress";
 
 import { getCardClass, getFormCardTarget, getPartsCardTarget } from "../cards";
 import { listDisplayTags } from "../displayTags";
-import { getForm, splitForm } from "../forms";
+import { getForm, matchesCell, splitForm } from "../forms";
 import type { PrincipalPart } from "../principalParts";
 import type { ChooseFormItem, Hint, TypeFormItem } from "../types";
 import { createChoices } from "./choices";
 import { isTypicalOfClass, pickClassForm } from "./classWords";
 import { pickDistractorForms } from "./formDistractors";
-import { createEliminationHint, createInitialLettersHint } from "./hints";
-import { isWordFamiliar, type ItemContext } from "./itemContext";
+import { createEliminationHint, createFormPrefixHint } from "./hints";
+import type { ItemContext } from "./itemContext";
 
 /** A paradigm cell to ask for. `id` is set if it is a target of an exercise set. */
 export type FormCell = Pick<FormItem, "chapterId" | "wordId" | "tags" | "agreesWith"> & {
@@ -29,6 +29,7 @@ function createBase(
   tags: readonly Tag[]
 ): FormItemBase {
   const [text] = form.spellings;
+  const { stem, ending } = splitForm(form);
   const [meaning] = word.meanings[language];
   return {
     skill: "form",
@@ -41,7 +42,7 @@ function createBase(
     displayTags: listDisplayTags(course, word, tags, scopeChapterId),
     solution: {
       text,
-      endingRange: form.stem && form.ending ? [form.stem.length, text.length] : null,
+      endingRange: ending ? [stem.length, text.length] : null,
       detail: `${word.lemma}: ${meaning}`,
     },
   };
@@ -69,11 +70,13 @@ function findModelHint(
 ): Hint | undefined {
   // A compound (adiuvāre for iuvāre) would spell out the solution.
   const isEligible = (other: Word): boolean =>
-    !other.lemmaPlain.endsWith(word.lemmaPlain) &&
-    isWordFamiliar(context, other) &&
-    isTypicalOfClass(other, tags);
+    !other.lemmaPlain.endsWith(word.lemmaPlain) && isTypicalOfClass(other, tags);
   const model = pickClassForm(context, getCardClass(word, form), tags, isEligible);
   return model && { kind: "modelForm", lemma: model.word.lemma, form: splitForm(model.form) };
+}
+
+function createPrefixHint(word: Word, solution: string, tags: readonly Tag[]): Hint {
+  return createFormPrefixHint(solution, word.lemma, (text) => matchesCell(text, word, tags));
 }
 
 export function createFormItem(
@@ -94,7 +97,7 @@ export function createFormItem(
   };
   const { text } = item.solution;
   if (mode === "production") {
-    return { ...item, type: "typeForm", hint: item.hint ?? createInitialLettersHint(text) };
+    return { ...item, type: "typeForm", hint: item.hint ?? createPrefixHint(word, text, tags) };
   }
   const choices = createChoices(text, pickDistractorForms(context, word, tags), context.random);
   return {
@@ -124,6 +127,6 @@ export function createPrincipalPartItem(
     displayTags: tags.includes("participle")
       ? base.displayTags.filter((tag) => !AGREEMENT_TAGS.includes(tag))
       : base.displayTags,
-    hint: createInitialLettersHint(base.solution.text),
+    hint: createPrefixHint(word, base.solution.text, tags),
   };
 }

@@ -1,6 +1,7 @@
 import type { AnnotatedSentence, Clause, Course, Phrase, Token } from "@/domain/course";
 import { analyzeLexemeForm, CASES, findForm, NUMBERS, PERSONS, type Tag } from "@/domain/latin";
 
+import { splitForm } from "../forms";
 import { listOwnPhrases, listPhrases } from "../sentencePhrases";
 import type { PhraseAnalysis, SplitForm, TextRange } from "../types";
 
@@ -23,17 +24,32 @@ function splitToken(course: Course, token: Token): SplitForm {
   if (form?.spellings[0].toLowerCase() !== text.toLowerCase()) {
     return { stem: text, ending: "" };
   }
-  return form.stem ? { stem: form.stem, ending: form.ending } : { stem: form.ending, ending: "" };
+  return splitForm(form);
+}
+
+/** False where a preposition or agreement selects the case: ante vesperum is no object. */
+function isDecidedByForm(course: Course, phrase: Phrase, tags: readonly Tag[]): boolean {
+  if (phrase.element === "attribute") {
+    return tags.includes("genitive");
+  }
+  if (phrase.element !== "adverbial") {
+    return true;
+  }
+  const hasPreposition = phrase.tokens.some(
+    ({ wordId }) => course.findWord(wordId)?.pos === "preposition"
+  );
+  return !hasPreposition && (tags.includes("ablative") || tags.includes("locative"));
 }
 
 export function analyzePhrase(course: Course, phrase: Phrase, clause: Clause): PhraseAnalysis {
   const token = getHeadToken(phrase);
+  const tags = listDecidingTags(token);
   return {
     text: phrase.text,
     element: phrase.element,
     clauseKind: clause.kind,
     head: splitToken(course, token),
-    tags: listDecidingTags(token),
+    tags: isDecidedByForm(course, phrase, tags) ? tags : [],
   };
 }
 

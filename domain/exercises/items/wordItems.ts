@@ -8,7 +8,7 @@ import { pickOne } from "../random";
 import type { ItemBase, WordChoiceItem, WordSummary, WordTextItem } from "../types";
 import { summarizeWord } from "../wordSummary";
 import { createChoices } from "./choices";
-import { createEliminationHint, createInitialLettersHint } from "./hints";
+import { createEliminationHint, createWordPrefixHint } from "./hints";
 import type { ItemContext } from "./itemContext";
 import { pickDistractorWords } from "./wordDistractors";
 
@@ -70,7 +70,7 @@ export function createWordTextItem(
   return {
     ...createBase(context, word, isIntoLatin),
     type,
-    hint: createInitialLettersHint(solution, isAnswer),
+    hint: createWordPrefixHint(solution, isAnswer),
   };
 }
 

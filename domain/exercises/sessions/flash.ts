@@ -42,12 +42,12 @@ function pickTargets(
   return Array.from({ length: count }, (_, index) => picked[index % picked.length]);
 }
 
-/** Appends `SESSION_ITEM_COUNT` items that take a single tap. */
+/** Appends `SESSION_ITEM_COUNT` items that take a single tap. None needs sound, which can be muted. */
 export function extendFlashSession(
   sessionContext: SessionContext,
   session: ExerciseSession
 ): ExerciseSession {
-  const context = createItemContext(sessionContext);
+  const context = createItemContext({ ...sessionContext, canListen: false });
   const { random } = context;
   const chapters = pickMany(listStudiedChapters(context), SESSION_ITEM_COUNT, random);
   const counts = getItemCounts(context.progress);
