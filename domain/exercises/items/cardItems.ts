@@ -13,7 +13,7 @@ import { createSentenceItem } from "./sentenceItems";
 import { listTargets } from "./targetItems";
 import { createWordItem } from "./wordItems";
 
-type CardScope = Pick<ItemContext, "course" | "progress" | "scopeChapterId" | "random">;
+export type CardScope = Pick<ItemContext, "course" | "progress" | "scopeChapterId" | "random">;
 
 /** The course content on which a card is asked. */
 type CardContent =

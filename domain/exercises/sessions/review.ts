@@ -1,16 +1,8 @@
-import type { Course, Word } from "@/domain/course";
-import {
-  type CardGroup,
-  getCardGroupKey,
-  getHighestOpenChapterId,
-  type LearnerProgress,
-  listCards,
-  type Timestamp,
-} from "@/domain/progress";
-import { isCardDue, listDueCards } from "@/domain/scheduling";
+import type { Word } from "@/domain/course";
+import { listDueCards } from "@/domain/scheduling";
 
 import { getWordCardTarget } from "../cards";
-import { createCardItems, pickCardContent } from "../items/cardItems";
+import { createCardItems } from "../items/cardItems";
 import { createItemContext } from "../items/itemContext";
 import { getItemCounts, SESSION_ITEM_COUNT, SKILLS } from "../mix";
 import type { ExerciseItem, ExerciseSession, SessionContext } from "../types";
@@ -44,31 +36,4 @@ export function buildReviewSession(sessionContext: SessionContext): ExerciseSess
     ...createSession(context, "review", items),
     introductions: createIntroductions(context, items, isNew),
   };
-}
-
-/**
- * Returns `progress` without the due cards that no review can ask, so that due counts agree with
- * `buildReviewSession`. The result is for display and must not be saved.
- */
-export function omitOrphanedCards(
-  course: Course,
-  progress: LearnerProgress,
-  now: Timestamp
-): LearnerProgress {
-  const scopeChapterId = getHighestOpenChapterId(progress, course.chapters);
-  const scope = { course, progress, scopeChapterId, random: () => 0 };
-  const orphanedCards = listCards(progress).filter(
-    (card) => isCardDue(card, now) && !pickCardContent(scope, card)
-  );
-  if (orphanedCards.length === 0) {
-    return progress;
-  }
-
-  const cardsByChapter: Record<number, CardGroup> = { ...progress.cardsByChapter };
-  for (const card of orphanedCards) {
-    const groupKey = getCardGroupKey(progress, card);
-    const entries = Object.entries(cardsByChapter[groupKey]);
-    cardsByChapter[groupKey] = Object.fromEntries(entries.filter(([id]) => id !== card.id));
-  }
-  return { ...progress, cardsByChapter };
 }
