@@ -39,6 +39,7 @@ export type AccountState = {
   signIn: (credentials: Credentials) => Promise<void>;
   confirmPasswordReset: (confirmation: ResetConfirmation) => Promise<void>;
   resolveConflict: (choice: ProgressChoice) => Promise<void>;
+  /** Has no effect while a choice is being applied. */
   cancelConflict: () => void;
   /** Clears the progress and the queue. Works offline too. */
   signOut: () => Promise<void>;
@@ -52,6 +53,7 @@ export type AccountStore = StoreApi<AccountState>;
 export function createAccountStore(services: Services, progressStore: ProgressStore): AccountStore {
   const { api, tokenStore, progressRepository: repository } = services;
   const { trackWrite } = progressStore.getState();
+  let isResolving = false;
 
   /** Best effort: the device forgets the token either way. */
   function revokeToken({ token }: AuthSession): void {
@@ -89,6 +91,19 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
       } else {
         set({ conflict: { session, cloud } });
       }
+    }
+
+    async function applyChoice(
+      { session, cloud }: Conflict,
+      choice: ProgressChoice
+    ): Promise<void> {
+      const request = { api, token: session.token, now: services.getTime() };
+      const snapshot =
+        choice === "device"
+          ? await replaceCloudSide(repository.getProgress(), cloud, request)
+          : cloud;
+      const createMigration = choice === "cloud" ? keepCloudSide : mergeBothSides;
+      await applyMigration(session, (local) => createMigration(local, snapshot));
     }
 
     /** Stores the token first: without progress of its user, a stored token is ignored at launch. */
@@ -147,19 +162,15 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
         if (!conflict) {
           return;
         }
-        const { session } = conflict;
-        const request = { api, token: session.token, now: services.getTime() };
-        const cloud =
-          choice === "device"
-            ? await replaceCloudSide(repository.getProgress(), conflict.cloud, request)
-            : conflict.cloud;
-        const createMigration = choice === "cloud" ? keepCloudSide : mergeBothSides;
-        await applyMigration(session, (local) => createMigration(local, cloud));
+        isResolving = true;
+        await applyChoice(conflict, choice).finally(() => {
+          isResolving = false;
+        });
       },
 
       cancelConflict(): void {
         const { conflict } = get();
-        if (conflict) {
+        if (conflict && !isResolving) {
           revokeToken(conflict.session);
           set({ conflict: null });
         }

@@ -113,7 +113,7 @@ test("sends 'Let others find me' to the server at once", async () => {
   const device = await createAccountDevice();
   await renderApp(device, "/account");
 
-  fireEvent(screen.getByRole("switch"), "valueChange", false);
+  fireEvent(screen.getByLabelText("Let others find me"), "valueChange", false);
   await advanceTimers();
 
   expect(device.server.users[0].isDiscoverable).toBe(false);
@@ -123,7 +123,7 @@ test("warns of unsent changes before signing out", async () => {
   const device = await createAccountDevice({ failureMode: "offline" });
   device.dialogs.isConfirmed = false;
   await renderApp(device, "/account");
-  fireEvent(screen.getByRole("switch"), "valueChange", false);
+  fireEvent(screen.getByLabelText("Let others find me"), "valueChange", false);
 
   await pressButton("Sign out");
 

@@ -93,6 +93,18 @@ describe("progress on both sides", () => {
     expect((await signInDevice()).getTotalXp()).toBe(100);
   });
 
+  test("cancelling does not interrupt a confirmed choice", async () => {
+    await signUpDevice(100);
+    const device = await signInDevice("Guest", 20);
+
+    const resolution = device.resolveConflict("device");
+    device.cancelConflict();
+    await resolution;
+    await device.requestSync();
+
+    expect(device.getAccountState().status).toBe("signedIn");
+  });
+
   test("a device on the replaced epoch keeps only its unsent logs", async () => {
     const staleDevice = await signUpDevice(100);
     staleDevice.answerWord("a");

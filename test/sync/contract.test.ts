@@ -1,8 +1,5 @@
-import { randomUUID } from "node:crypto";
-
-import { createEmptyProgress, getChapterProgress } from "@/domain/progress";
-import { createSessionLog } from "@/domain/rewards";
-import { createReviewCard } from "@/domain/scheduling";
+import { createLearner } from "@/dev/scenarios/createLearner";
+import { listRecords } from "@/domain/progress";
 import {
   createApiClient,
   MAX_PASSWORD_LENGTH,
@@ -11,43 +8,21 @@ import {
   MIN_SEARCH_LENGTH,
   resetCodeSchema,
 } from "@/services/api";
+import { course } from "@/services/course";
 
 import { createCredentials } from "./createSyncDevice";
+import {
+  createCard,
+  createChapter,
+  createLog,
+  createSetting,
+  createUpload,
+  NO_CHANGES,
+} from "./records";
 import { SERVERS } from "./servers";
 
-const EMPTY_PROGRESS = createEmptyProgress("en");
-const NO_CHANGES = { settings: [], cards: [], chapters: [], logs: [], purchases: [] };
 const TOMORROW = Date.now() + 86_400_000;
 
-const createSetting = (key, value) => ({ key, value, updatedAt: 1, writeId: "a" });
-const createChapter = (fields) => ({ ...getChapterProgress(EMPTY_PROGRESS, 1), ...fields });
-const createCard = (fields = {}) => ({
-  ...createReviewCard({ id: "rosa", targetId: "rosa", skill: "vocab", chapterId: 1 }, 0),
-  ...fields,
-});
-const createLog = (fields = {}) => ({
-  ...createSessionLog(
-    EMPTY_PROGRESS,
-    {
-      id: randomUUID(),
-      kind: "lesson",
-      chapterId: 1,
-      correct: 9,
-      total: 10,
-      usedHelp: false,
-      startedAt: Date.now(),
-    },
-    Date.now()
-  ),
-  ...fields,
-});
-const createUpload = (changes, fields = {}) => ({
-  syncEpoch: 1,
-  cursor: 0,
-  changes: { ...NO_CHANGES, ...changes },
-  summary: { rank: "discipulus", streakDays: 0, streakExpiresAt: null },
-  ...fields,
-});
 const getOutcome = (request) =>
   request.then(
     () => "ok",
@@ -232,6 +207,15 @@ describe.each(SERVERS)("%s", (_name, startServer) => {
       changes: { logs: [], cards: [{ id: "rosa" }] },
     });
     expect(await getOutcome(upload({}))).toBe("stale_epoch");
+  });
+
+  test("accepts every record of a learner at the end of the course", async () => {
+    const { token } = await signUp();
+    const learner = createLearner(course, { chapterId: 104, earlierXp: 20_000 }, Date.now());
+
+    const result = await api.replaceProgress(token, createUpload(listRecords(learner)));
+
+    expect(result).toEqual({ syncEpoch: 2, rejected: [] });
   });
 
   test("joins a league with the first XP of the week", async () => {

@@ -31,6 +31,9 @@ export const createCard = (fields = {}) => ({
   ...fields,
 });
 
+export const createCards = (length: number) =>
+  Array.from({ length }, (_, index) => createCard({ id: `card${index}` }));
+
 export const createChapter = (fields = {}) => ({
   chapterId: 1,
   targetScores: {},
