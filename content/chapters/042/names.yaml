@@ -1,0 +1,3 @@
+Manlius:
+  name: Mānlius, Mānliī m.
+  de: Manlius
