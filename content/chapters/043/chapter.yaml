@@ -1,6 +1,8 @@
 title: Sub iugum
 topic: PPP, Perfekt Passiv | Perfect passive
-complete: false
+complete: true
 syntax: false
 drills:
-  - verb perf pass
+  - includere/circumvenire/revocare/mittere/capere/vincere/monere perf pass
+  - includere+legio circumvenire+hostis proponere+condicio tribuere+praemium scribere+epistula capere+oppidum perf ptcp
+  - ducere/videre/facere/proponere/adhibere/tribuere/indicare perf pass 3
