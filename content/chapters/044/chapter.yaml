@@ -1,7 +1,9 @@
 title: Prōserpina
 topic: Plusquamperfekt Passiv | Pluperfect passive
-complete: false
+complete: true
 syntax: false
 drills:
-  - verb plup pass
-  - verb futp pass
+  - abducere/requirere/arcessere/educere/circumdare/rapere plup pass
+  - abducere/requirere/arcessere/educere/invenire/liberare futp pass
+  - carpere/requirere/permittere/concedere/circumdare/mittere perf inf pass
+  - carpere/permittere/concedere/circumdare/facere/scribere plup/futp pass 3
