@@ -1,6 +1,8 @@
 title: Cincinnātus
 topic: e-Deklination | Fifth declension
-complete: false
+complete: true
 syntax: false
 drills:
-  - declension-5
+  - res/dies
+  - declension-5 sg
+  - publicus+res longus+dies magnus+spes primus+acies omnis+res
