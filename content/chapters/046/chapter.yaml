@@ -1,6 +1,9 @@
 title: Pyrrhus
 topic: u-Deklination | Fourth declension
-complete: false
+complete: true
 syntax: false
 drills:
-  - declension-4
+  - exercitus/manus/impetus/magistratus/vultus/portus/casus
+  - metus/equitatus/senatus/adventus/usus sg
+  - cornu/domus
+  - parvus+manus magnus+exercitus acer+impetus longus+cornu tutus+portus novus+domus
