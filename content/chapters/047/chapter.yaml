@@ -1,6 +1,9 @@
 title: Librī Sibyllīnī
 topic: Zahlen und Zeit | Numbers and time
-complete: false
+complete: true
 syntax: false
 drills:
-  - numeral
+  - duo+consul duo+legio duo+templum
+  - tres+dies tres+hora
+  - primus+lux tertius+annus quartus+hora quintus+mensis acc/abl sg
+  - duo/mille
