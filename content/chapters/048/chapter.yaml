@@ -1,3 +1,3 @@
 title: Hannibal
 topic: Wiederholung | Recap
-complete: false
+complete: true

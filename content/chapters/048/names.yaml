@@ -1,0 +1,4 @@
+Alpes:
+  name: Alpēs, Alpium f.
+  de: die Alpen
+  en: the Alps
