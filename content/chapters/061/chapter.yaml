@@ -1,6 +1,9 @@
 title: Atalanta
 topic: Steigerung der Adverbien | Comparison of adverbs
-complete: false
+complete: true
 syntax: false
 drills:
-  - adjective adv comp/superl
+  - velox/celer/fortis/gravis/acer/diligens/vehemens/audax/facilis/prudens adv comp/superl
+  - longus/clarus/tardus/pulcher/callidus/altus/iustus/modestus adv comp/superl
+  - bonus/malus/magnus/parvus/multus adv comp/superl
+  - saepe/diu/libenter comp/superl

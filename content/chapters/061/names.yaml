@@ -1,0 +1,7 @@
+Atalanta:
+  name: Atalanta, Atalantae f.
+  de: Atalante
+  en: Atalanta
+Hippomenes:
+  name: Hippomenēs, Hippomenis m.
+  de: Hippomenes
