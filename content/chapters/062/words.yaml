@@ -67,8 +67,8 @@ perferre:
   en: endure, deliver | bear, suffer, put up with, undergo, carry through, convey
 deferre:
   verb: dēferre, dēferō, dētulī, dēlātum
-  de: hinbringen, melden, (ein Amt) übertragen | hinabtragen, hinabbringen, hinuntertragen, hinunterbringen, überbringen, anzeigen, berichten, wegtragen
-  en: carry down, report, confer (an office) | bring down, take down, bring, deliver, convey, hand over, carry away, denounce, grant
+  de: hinabbringen, überbringen, melden, (ein Amt) übertragen | hinbringen, hinabtragen, hinuntertragen, hinunterbringen, anzeigen, berichten, wegtragen
+  en: carry down, deliver, report, confer (an office) | bring down, take down, bring, convey, hand over, carry away, denounce, grant
 cruciatus:
   noun: cruciātus, cruciātūs m.
   de: Qual, Folter | Marter, Folterung, Pein
