@@ -1,3 +1,3 @@
 title: Hydra
 topic: Wiederholung | Recap
-complete: false
+complete: true
