@@ -1,6 +1,9 @@
 title: Pandōra
-topic: Konjunktiv Perfekt | Perfect subjunctive
-complete: false
+topic: Konjunktiv Perfekt, Verbot | Perfect subjunctive
+complete: true
 syntax: false
 drills:
-  - verb perf subj
+  - operire/inspicere/emittere/spargere/admonere/effundere/decedere/tangere/timere perf subj 2
+  - operire/inspicere/emittere/remanere/admonere/effundere/confugere/vocare/audire perf subj 1/3
+  - esse/posse/ferre/dare/facere/venire/dicere perf subj
+  - emittere/admonere/servare/invenire/capere/laudare perf subj pass
