@@ -1,6 +1,7 @@
 title: Sīrēnēs
-topic: Finalsätze | Purpose clauses
-complete: false
+topic: Final- und Begehrsätze | Purpose, indirect commands
+complete: true
 syntax: true
 drills:
-  - verb pres/impf subj
+  - obsecrare/praecipere/allicere/providere/impetrare/mandare/impellere/invadere/pulsare pres subj
+  - obsecrare/praecipere/allicere/providere/impetrare/mandare/impellere/invadere/pulsare impf subj
