@@ -1,6 +1,8 @@
 title: Niobē
 topic: Konsekutivsätze | Result clauses
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb pres/impf subj
+  - irridere/offendere/anteponere/concurrere/lugere/maerere/levare/reicere pres subj
+  - irridere/offendere/anteponere/concurrere/lugere/maerere/levare/reicere impf subj
+  - irridere/offendere/anteponere/levare/reicere pres/impf subj pass

@@ -21,7 +21,7 @@ offendere:
 
 evenire:
   verb: ēvenīre, ēveniō, ēvēnī, ēventum; intransitive noImperative noPassive
-  de: sich ereignen, geschehen, (gut oder schlecht) ausgehen | passieren, vorkommen, eintreten, eintreffen, herauskommen, ablaufen
+  de: geschehen, sich ereignen, (gut oder schlecht) ausgehen | passieren, vorkommen, eintreten, eintreffen, herauskommen, ablaufen
   en: happen, turn out | occur, come about, result, take place, come to pass, come out
 eiusmodi:
   adv: eiusmodī
