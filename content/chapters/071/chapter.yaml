@@ -1,6 +1,8 @@
-title: Marius
+title: Marius exsul
 topic: cum-Sätze | Clauses with cum
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb impf/plup subj
+  - abdere/occultare/exclamare/tremere/abicere/silere/serere/firmare/scindere plup subj
+  - abdere/occultare/exclamare/tremere/abicere/silere/circumire/firmare/scindere impf subj
+  - abdere/occultare/tremere/abicere/silere/serere/firmare/scindere pres/perf subj
