@@ -1,3 +1,3 @@
 title: Dracō
 topic: Wiederholung | Recap
-complete: false
+complete: true
