@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { LayoutRectangle } from "react-native";
+import { type LayoutRectangle, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -51,19 +51,21 @@ export function DraggableTile({
     );
 
   return (
-    <GestureDetector gesture={pan}>
-      <Animated.View
-        style={[{ maxWidth: "100%" }, dragStyle]}
-        onLayout={(event) => onLayout(event.nativeEvent.layout)}
-      >
-        <Tile
-          label={text}
-          accessibilityHint={accessibilityHint}
-          state={state}
-          disabled={isDisabled}
-          onPress={() => !wasDragged.get() && onPress()}
-        />
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      style={[{ maxWidth: "100%" }, dragStyle]}
+      onLayout={(event) => onLayout(event.nativeEvent.layout)}
+    >
+      <GestureDetector gesture={pan}>
+        <View collapsable={false}>
+          <Tile
+            label={text}
+            accessibilityHint={accessibilityHint}
+            state={state}
+            disabled={isDisabled}
+            onPress={() => !wasDragged.get() && onPress()}
+          />
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
