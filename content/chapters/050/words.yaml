@@ -106,7 +106,7 @@ veritas:
 vexare:
   verb: vexāre, vexō, vexāvī, vexātum
   de: quälen, plagen, heimsuchen | ärgern, belästigen, misshandeln, beunruhigen, bedrängen, peinigen
-  en: annoy, torment, harass | trouble, vex, bother, pester, plague, distress, ravage, tease
+  en: torment, annoy, harass | trouble, vex, bother, pester, plague, distress, ravage, tease
 consuescere:
   verb: cōnsuēscere, cōnsuēscō, cōnsuēvī, cōnsuētum; intransitive
   de: sich gewöhnen (an), (Perfekt) gewohnt sein | sich angewöhnen, sich daran gewöhnen, pflegen
