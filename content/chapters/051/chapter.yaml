@@ -1,7 +1,9 @@
 title: Daedalus
 topic: Sinnrichtungen des Partizips | Meanings of participles
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb pres ptcp
-  - verb perf ptcp
+  - neglegere/componere/imponere/peccare/temperare/succedere/traducere pres ptcp m/f
+  - neglegere/componere/imponere/sepelire/inicere/traducere/intermittere perf ptcp
+  - volare+aquila peccare+discipulus timere+mater cadere+penna pres ptcp
+  - componere+ala neglegere+dictum sepelire+rex intermittere+opus traducere+exercitus perf ptcp
