@@ -1,6 +1,8 @@
 title: Scīpiōne duce
 topic: Nominaler Abl. abs. | Nominal ablative absolute
-complete: false
+complete: true
 syntax: true
 drills:
-  - noun abl
+  - auctor/testis/dux/consul/rex/iudex/praetor abl
+  - conscius+soror invitus+pater vivus+rex ignarus+mater dexter+latus-side sinister+manus infestus+exercitus abl
+  - colloquium/pedes/latus-side/tuba/vallum/turris/triumphus/crudelitas abl
