@@ -1,8 +1,10 @@
 title: Lupus et canis
 topic: velle, nōlle, mālle | velle, nōlle, mālle
-complete: false
+complete: true
 syntax: false
 drills:
-  - velle
-  - nolle
-  - malle
+  - velle pres
+  - nolle pres ind/imp
+  - malle pres
+  - velle/nolle/malle impf/fut
+  - velle/nolle/malle perf/plup

@@ -6,10 +6,12 @@ nolle:
   verb: nōlle, nōlō, nōluī
   de: nicht wollen | sich weigern, nicht wünschen, nicht mögen
   en: not want, refuse | be unwilling, not wish, not to want, do not want, don't want, not be willing
+  overrides: {fut ind 1 sg: ""}
 malle:
   verb: mālle, mālō, māluī
   de: lieber wollen | vorziehen, bevorzugen, lieber mögen
   en: prefer | would rather, want more, wish rather, want rather
+  overrides: {fut ind 1 sg: ""}
 potius:
   adv: potius
   de: eher, lieber | vielmehr, besser

@@ -1,0 +1,3 @@
+Fabricius:
+  name: Fabricius, Fabriciī m.
+  de: Fabricius
