@@ -1,3 +1,3 @@
 title: Medūsa
 topic: Wiederholung | Recap
-complete: false
+complete: true
