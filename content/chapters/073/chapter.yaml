@@ -1,6 +1,9 @@
-title: Domus īnfāmis
+title: Domus horribilis
 topic: Indirekte Fragen | Indirect questions
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb subj
+  - verb pres subj
+  - verb perf subj
+  - verb impf subj
+  - verb plup subj
