@@ -1,6 +1,9 @@
 title: Daphnē
-topic: fierī | fierī
-complete: false
+topic: fierī, doppelter Akkusativ | fierī, double accusative
+complete: true
 syntax: false
 drills:
-  - fieri pres/impf/fut ind/subj
+  - fieri pres/impf/fut
+  - fieri pres/impf subj
+  - creare/nominare/declarare/designare/spernere pres/perf pass
+  - fieri pres/fut/perf/plup
