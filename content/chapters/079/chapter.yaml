@@ -1,8 +1,11 @@
 title: Amīcī fīdī
 topic: Indefinitpronomen | Indefinite pronouns
-complete: false
+complete: true
 syntax: false
 drills:
-  - quisque
-  - uterque
-  - quisquam/quicumque
+  - quisque sg
+  - uterque+consul uterque+ripa uterque+oppidum uterque+manus uterque+frater sg
+  - quisquam m
+  - quicumque
+  - quivis sg
+  - nemo/uterque dat/acc sg
