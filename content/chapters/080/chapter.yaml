@@ -1,3 +1,3 @@
 title: Pīrātae
 topic: Wiederholung | Recap
-complete: false
+complete: true
