@@ -1,7 +1,11 @@
 import { TEST_CREDENTIALS } from "@/dev/scenarios/seedAccount";
 
+import type { AppDriver } from "../e2e/driver";
 import { submitCredentials } from "../e2e/submitCredentials";
 import type { ScreenState } from "./screenState";
+
+const openLeagueTab = (app: AppDriver) =>
+  app.page.getByRole("tab", { name: app.t("common.tabs.league") }).click();
 
 export const ACCOUNT_STATES: Record<string, ScreenState> = {
   "account-guest": ["/account?scenario=mid-chapter"],
@@ -26,14 +30,17 @@ export const ACCOUNT_STATES: Record<string, ScreenState> = {
     `/account/reset?scenario=signed-out&email=${TEST_CREDENTIALS.email}`,
     (app) => app.pressButton(app.t("account.reset.request.submit")),
   ],
-  league: ["/league?scenario=signed-in"],
+  league: ["/profile?scenario=signed-in", openLeagueTab],
   "league-relegation": [
-    "/league?scenario=signed-in",
-    (app) => app.page.getByText(app.t("league.zones.relegation")).scrollIntoViewIfNeeded(),
+    "/profile?scenario=signed-in",
+    async (app) => {
+      await openLeagueTab(app);
+      await app.page.getByText(app.t("league.zones.relegation")).scrollIntoViewIfNeeded();
+    },
   ],
   "league-guest": ["/league?scenario=mid-chapter"],
   "league-new-week": ["/league?scenario=new-week"],
-  "league-alone": ["/league?scenario=signed-in-alone"],
+  "league-alone": ["/profile?scenario=signed-in-alone", openLeagueTab],
   "league-offline": ["/league?scenario=offline"],
   "league-error": ["/league?scenario=server-error"],
   friends: ["/friends?scenario=signed-in"],
