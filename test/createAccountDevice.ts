@@ -1,15 +1,14 @@
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import type { LearnerOptions } from "@/dev/scenarios/createLearner";
 import { type AccountOptions, seedAccount } from "@/dev/scenarios/seedAccount";
 import { ProgressRepository, ResponseCache } from "@/services/storage";
-
-import { createDevice } from "./renderApp";
 
 /** A device whose stand-in server has the test account and a league. */
 export async function createAccountDevice(
   account: AccountOptions = {},
   learner: LearnerOptions = { chapterId: 3, todayXp: 60 }
 ) {
-  const device = await createDevice(learner);
+  const device = await createFakeDevice(learner);
   const progressRepository = new ProgressRepository(device.storage, "en");
   await progressRepository.load();
   const responseCache = new ResponseCache(device.storage);

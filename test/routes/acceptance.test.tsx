@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import { findCard } from "@/domain/progress";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { answerItems, enterAnswer, readItem } from "../sessionDriver";
 import { readStoredProgress, storeDueWordCard } from "../storedProgress";
 
@@ -15,7 +16,7 @@ function getChapterNode(chapterId, state) {
 }
 
 test("1: onboarding leads to a path with only chapter 1 open and no rewards", async () => {
-  await renderApp(await createDevice());
+  await renderApp(await createFakeDevice());
   await pressButton("Continue");
   typeText("Nickname", "Flavia");
   await pressButton("Start");
@@ -30,7 +31,7 @@ test("1: onboarding leads to a path with only chapter 1 open and no rewards", as
 
 test("2: a set that lifts chapter 1 from 79% past 80% opens chapter 2", async () => {
   // 70 of the chapter's 88 points.
-  await renderApp(await createDevice({ chapterId: 1, masteryPct: 79.6 }), "/chapter/1");
+  await renderApp(await createFakeDevice({ chapterId: 1, masteryPct: 79.6 }), "/chapter/1");
   expect(screen.getByText("79%")).toBeOnTheScreen();
 
   await pressButton("Continue with set 4");
@@ -43,7 +44,7 @@ test("2: a set that lifts chapter 1 from 79% past 80% opens chapter 2", async ()
 });
 
 test("3: the boss battle has 15 items and offers no help", async () => {
-  await renderApp(await createDevice({ chapterId: 8 }), "/chapter/8");
+  await renderApp(await createFakeDevice({ chapterId: 8 }), "/chapter/8");
   await pressButton("Start the battle");
 
   for (let index = 0; index < 15; index++) {
@@ -54,7 +55,7 @@ test("3: the boss battle has 15 items and offers no help", async () => {
 });
 
 test("4: 11 of 15 leaves the boss unbeaten and chapter 9 locked", async () => {
-  const device = await createDevice({ chapterId: 8 });
+  const device = await createFakeDevice({ chapterId: 8 });
   await renderApp(device, BOSS_URL);
   await answerItems(11);
   await answerItems(4, false);
@@ -65,7 +66,7 @@ test("4: 11 of 15 leaves the boss unbeaten and chapter 9 locked", async () => {
 });
 
 test("5: at chapter 3 the word bank filter offers chapters 1 to 3", async () => {
-  await renderApp(await createDevice({ chapterId: 3 }), "/words");
+  await renderApp(await createFakeDevice({ chapterId: 3 }), "/words");
   expect(screen.getByText("60 words")).toBeOnTheScreen();
 
   await pressButton("All chapters");
@@ -74,7 +75,7 @@ test("5: at chapter 3 the word bank filter offers chapters 1 to 3", async () => 
 });
 
 test("5: at chapter 3 flash items use no later word", async () => {
-  const device = await createDevice({ chapterId: 3 });
+  const device = await createFakeDevice({ chapterId: 3 });
   await renderApp(device, "/flash");
   await pressButton("Start");
   for (let second = 0; second < 3; second++) {
@@ -96,7 +97,7 @@ test("5: at chapter 3 flash items use no later word", async () => {
 });
 
 test("6: a right answer moves a 6-day card with easiness 2.5 to 15 days", async () => {
-  const device = await createDevice({ chapterId: 3 });
+  const device = await createFakeDevice({ chapterId: 3 });
   const card = await storeDueWordCard(device, "amare");
   await renderApp(device, "/review");
   await pressButton("Start review");
@@ -109,7 +110,7 @@ test("6: a right answer moves a 6-day card with easiness 2.5 to 15 days", async 
 });
 
 test("7: typing amare for amāre is marked correct", async () => {
-  const device = await createDevice({ chapterId: 3 });
+  const device = await createFakeDevice({ chapterId: 3 });
   await storeDueWordCard(device, "amare");
   await renderApp({ ...device, getRandom: () => 0.3 }, "/exercise?kind=review");
   expect(screen.getByText("Type the Latin word")).toBeOnTheScreen();
@@ -122,20 +123,20 @@ test("7: typing amare for amāre is marked correct", async () => {
 });
 
 test("8: chapter 7 has no Read text button", async () => {
-  await renderApp(await createDevice({ chapterId: 7 }), "/chapter/7");
+  await renderApp(await createFakeDevice({ chapterId: 7 }), "/chapter/7");
 
   expect(screen.getByText("Grammar")).toBeOnTheScreen();
   expect(screen.queryByText("Read text")).toBeNull();
 });
 
 test("8: chapter 8 has a Read text button", async () => {
-  await renderApp(await createDevice({ chapterId: 8 }), "/chapter/8");
+  await renderApp(await createFakeDevice({ chapterId: 8 }), "/chapter/8");
 
   expect(screen.getByRole("button", { name: /^Read text/ })).toBeOnTheScreen();
 });
 
 test("10: a skipped day without a freeze resets a streak of 5 at the next launch", async () => {
-  const device = await createDevice({ chapterId: 2, streakDays: 5 });
+  const device = await createFakeDevice({ chapterId: 2, streakDays: 5 });
   await renderApp(device);
   expect(screen.getByLabelText("Streak: 5 days")).toBeOnTheScreen();
   screen.unmount();

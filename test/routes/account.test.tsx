@@ -1,10 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import { TEST_CREDENTIALS } from "@/dev/scenarios/seedAccount";
 
 import { createAccountDevice } from "../createAccountDevice";
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 
 async function submitCredentials(label, { email, password } = TEST_CREDENTIALS) {
   typeText("E-mail", email);
@@ -14,7 +15,7 @@ async function submitCredentials(label, { email, password } = TEST_CREDENTIALS) 
 
 describe("sign-up", () => {
   test("returns to Account with everything saved", async () => {
-    await renderApp(await createDevice({ chapterId: 2, todayXp: 10 }), "/account");
+    await renderApp(await createFakeDevice({ chapterId: 2, todayXp: 10 }), "/account");
     await pressButton("Save progress");
 
     await submitCredentials("Create account", {
@@ -27,7 +28,7 @@ describe("sign-up", () => {
   });
 
   test("marks invalid fields without a request", async () => {
-    const device = await createDevice({ chapterId: 1 });
+    const device = await createFakeDevice({ chapterId: 1 });
     await renderApp(device, "/account/sign-up");
 
     await submitCredentials("Create account", { email: "flavia", password: "1234567" });

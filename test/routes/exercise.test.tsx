@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import { listCards, listLogs } from "@/domain/progress";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { advanceToItemType, answerItems, enterAnswer, readItem } from "../sessionDriver";
 import { readStoredProgress } from "../storedProgress";
 
@@ -11,7 +12,7 @@ const LESSON_URL = "/exercise?kind=lesson&chapterId=1&setId=1.1";
 const CHAPTER_TEST_URL = "/exercise?kind=chapterTest&chapterId=1";
 
 async function startSession(url) {
-  const device = await createDevice({ chapterId: 1 });
+  const device = await createFakeDevice({ chapterId: 1 });
   await renderApp(device, url);
   return device;
 }
@@ -152,7 +153,7 @@ test("a passed chapter test leads on to the next chapter's test", async () => {
 });
 
 test("12 of 15 beats the boss", async () => {
-  const device = await createDevice({ chapterId: 8 });
+  const device = await createFakeDevice({ chapterId: 8 });
   await renderApp(device, "/exercise?kind=boss&chapterId=8");
   await answerItems(3, false);
   await answerItems(12);
@@ -161,7 +162,7 @@ test("12 of 15 beats the boss", async () => {
 });
 
 test("a lesson without clips has no listening item", async () => {
-  const device = await createDevice({ chapterId: 1 });
+  const device = await createFakeDevice({ chapterId: 1 });
   device.course
     .getChapterWords(1)
     .forEach((word) => device.audioPlayer.missingWordIds.add(word.id));

@@ -1,12 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { advanceTimers, pressButton } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { enterAnswer } from "../sessionDriver";
 
 /** Starts a round and gives one answer for each of `results`. */
 async function playRound(results) {
-  const device = await createDevice({ chapterId: 3 });
+  const device = await createFakeDevice({ chapterId: 3 });
   await renderApp(device, "/flash");
   await pressButton("Start");
   for (let second = 0; second < 3; second++) {

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { createAccountDevice } from "../createAccountDevice";
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 
 async function renderFriends(options?) {
   const device = await createAccountDevice(options);
@@ -16,7 +18,7 @@ async function searchName(name) {
 }
 
 test("shows a guest the save-progress prompt", async () => {
-  await renderApp(await createDevice({ chapterId: 1 }), "/friends");
+  await renderApp(await createFakeDevice({ chapterId: 1 }), "/friends");
 
   expect(screen.getByRole("button", { name: "Save progress" })).toBeOnTheScreen();
 });

@@ -1,12 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { createAccountDevice } from "../createAccountDevice";
 import { advanceTimers, pressButton } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 
 test("shows a guest the save-progress prompt and no ranking", async () => {
-  const device = await createDevice({ chapterId: 1 });
+  const device = await createFakeDevice({ chapterId: 1 });
 
   await renderApp(device, "/league");
 

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { layOutList } from "../layOutList";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 
 async function renderPath(device) {
   await renderApp(device);
@@ -13,7 +15,7 @@ function pressChapter(chapterId) {
 }
 
 test("shows the streak, bones, rank and today's XP", async () => {
-  await renderPath(await createDevice({ chapterId: 2, streakDays: 3, todayXp: 10 }));
+  await renderPath(await createFakeDevice({ chapterId: 2, streakDays: 3, todayXp: 10 }));
 
   expect(screen.getByLabelText("Streak: 3 days")).toBeOnTheScreen();
   expect(screen.getByLabelText("7 bones")).toBeOnTheScreen();
@@ -22,7 +24,7 @@ test("shows the streak, bones, rank and today's XP", async () => {
 });
 
 test("marks chapters as mastered, open or locked", async () => {
-  await renderPath(await createDevice({ chapterId: 7, masteryPct: 50 }));
+  await renderPath(await createFakeDevice({ chapterId: 7, masteryPct: 50 }));
 
   expect(screen.getByRole("button", { name: /^Chapter 6, .*, mastered$/ })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /^Chapter 7, .*, open, 50%$/ })).toBeOnTheScreen();
@@ -32,21 +34,21 @@ test("marks chapters as mastered, open or locked", async () => {
 });
 
 test("opens at the current chapter with at most 25 nodes mounted", async () => {
-  await renderPath(await createDevice({ chapterId: 60 }));
+  await renderPath(await createFakeDevice({ chapterId: 60 }));
 
   expect(screen.getByTestId("chapter-node-60")).toBeOnTheScreen();
   expect(screen.getAllByTestId(/^chapter-node-/).length).toBeLessThanOrEqual(25);
 });
 
 test("says what opens a locked chapter", async () => {
-  await renderPath(await createDevice({ chapterId: 1 }));
+  await renderPath(await createFakeDevice({ chapterId: 1 }));
   pressChapter(2);
 
   expect(screen.getByText("Chapter 2 opens when you reach 80% in chapter 1.")).toBeOnTheScreen();
 });
 
 test("says that a chapter is not written yet", async () => {
-  const device = await createDevice({ chapterId: 2 });
+  const device = await createFakeDevice({ chapterId: 2 });
   const chapters = device.course.chapters.map((chapter) => ({
     ...chapter,
     isComplete: chapter.id < 2,
@@ -58,19 +60,19 @@ test("says that a chapter is not written yet", async () => {
 });
 
 test("offers the due reviews as a button", async () => {
-  await renderPath(await createDevice({ chapterId: 4, dueCardCount: 23 }));
+  await renderPath(await createFakeDevice({ chapterId: 4, dueCardCount: 23 }));
 
   expect(within(screen.getByTestId("path-advice")).getByRole("button")).toHaveTextContent(/23/);
 });
 
 test("offers the unread text of the chapter just mastered", async () => {
-  await renderPath(await createDevice({ chapterId: 9 }));
+  await renderPath(await createFakeDevice({ chapterId: 9 }));
 
   expect(screen.getByTestId("path-advice")).toHaveTextContent(/chapter 8/i);
 });
 
 test("offers a way back after scrolling away from the current chapter", async () => {
-  await renderPath(await createDevice({ chapterId: 1 }));
+  await renderPath(await createFakeDevice({ chapterId: 1 }));
   fireEvent.scroll(screen.getByTestId("path-list"), {
     nativeEvent: {
       contentOffset: { x: 0, y: 3000 },
@@ -84,21 +86,21 @@ test("offers a way back after scrolling away from the current chapter", async ()
 });
 
 test("opens a mastered chapter", async () => {
-  await renderPath(await createDevice({ chapterId: 2 }));
+  await renderPath(await createFakeDevice({ chapterId: 2 }));
   pressChapter(1);
 
   expect(screen).toHavePathname("/chapter/1");
 });
 
 test("starts the review that the mascot suggests", async () => {
-  await renderPath(await createDevice({ chapterId: 4, dueCardCount: 23 }));
+  await renderPath(await createFakeDevice({ chapterId: 4, dueCardCount: 23 }));
   fireEvent.press(within(screen.getByTestId("path-advice")).getByRole("button"));
 
   expect(screen).toHavePathnameWithParams("/exercise?kind=review");
 });
 
 test("welcomes the learner back after three days without a session", async () => {
-  const device = await createDevice({ chapterId: 2, todayXp: 10 });
+  const device = await createFakeDevice({ chapterId: 2, todayXp: 10 });
   await renderPath({ ...device, time: new Date("2027-03-13T09:00:00").getTime() });
 
   expect(screen.getByTestId("path-advice")).toHaveTextContent(/^(Salvē iterum|Gaudeō|Ecce, ades)!/);

@@ -2,15 +2,16 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns";
 import { Linking } from "react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import { FakeReminders } from "@/dev/fakes/FakeReminders";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { readStoredProgress } from "../storedProgress";
 
 async function openProfile(overrides = {}) {
   const device = {
-    ...(await createDevice({ chapterId: 2, streakDays: 3, earlierXp: 1500 })),
+    ...(await createFakeDevice({ chapterId: 2, streakDays: 3, earlierXp: 1500 })),
     ...overrides,
   };
   await renderApp(device, "/profile");

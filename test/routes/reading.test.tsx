@@ -1,14 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 import { course } from "@/services/course";
 
 import { pressButton } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 
 const text = course.getChapterBody(8).text;
 
 beforeEach(async () => {
-  await renderApp(await createDevice({ chapterId: 8 }), "/chapter/8/reading");
+  await renderApp(await createFakeDevice({ chapterId: 8 }), "/chapter/8/reading");
 });
 
 test("tapping a word shows its lemma, meaning and form", async () => {

@@ -1,17 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { advanceTimers, pressButton } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { answerItems } from "../sessionDriver";
 
 test("the empty state names the next due time", async () => {
-  await renderApp(await createDevice({ chapterId: 3 }), "/review");
+  await renderApp(await createFakeDevice({ chapterId: 3 }), "/review");
 
   expect(screen.getByText(/Your next review is tomorrow\.$/)).toBeOnTheScreen();
 });
 
 test("the due count drops after a review", async () => {
-  await renderApp(await createDevice({ chapterId: 4, dueCardCount: 23 }), "/review");
+  await renderApp(await createFakeDevice({ chapterId: 4, dueCardCount: 23 }), "/review");
   await pressButton("Start review");
   await answerItems(10);
   await pressButton("Continue");
@@ -20,13 +22,13 @@ test("the due count drops after a review", async () => {
 });
 
 test("suggests a target over a large backlog", async () => {
-  await renderApp(await createDevice({ chapterId: 8, dueCardCount: 120 }), "/review");
+  await renderApp(await createFakeDevice({ chapterId: 8, dueCardCount: 120 }), "/review");
 
   expect(screen.getByText(/30 is a good target for today/)).toBeOnTheScreen();
 });
 
 test("cards fall due at midnight while the app is open", async () => {
-  const device = await createDevice({ chapterId: 3 });
+  const device = await createFakeDevice({ chapterId: 3 });
   device.time = new Date("2027-03-10T23:59:59").getTime();
   await renderApp(device, "/review");
 

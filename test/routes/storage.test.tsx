@@ -1,12 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { pressButton } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { answerItems } from "../sessionDriver";
 import { readStoredProgress } from "../storedProgress";
 
 test("a failed read shows an error, and Retry finds the progress intact", async () => {
-  const device = await createDevice({ chapterId: 3, streakDays: 4 });
+  const device = await createFakeDevice({ chapterId: 3, streakDays: 4 });
   device.storage.failReads = true;
   await renderApp(device);
   expect(screen.getByText("I can’t open your progress")).toBeOnTheScreen();
@@ -18,7 +20,7 @@ test("a failed read shows an error, and Retry finds the progress intact", async 
 });
 
 test("a failed write shows an error, and Retry saves every answer", async () => {
-  const device = await createDevice({ chapterId: 1 });
+  const device = await createFakeDevice({ chapterId: 1 });
   await renderApp(device, "/exercise?kind=lesson&chapterId=1&setId=1.1");
   device.storage.failWrites = true;
   await answerItems(3);

@@ -1,12 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+
 import { layOutList } from "../layOutList";
 import { advanceTimers, pressButton, typeText } from "../interactions";
-import { createDevice, renderApp } from "../renderApp";
+import { renderApp } from "../renderApp";
 import { storeChanges } from "../storedProgress";
 
 async function searchWords(query) {
-  await renderApp(await createDevice({ chapterId: 3 }), "/words");
+  await renderApp(await createFakeDevice({ chapterId: 3 }), "/words");
   await layOutList("word-list");
   typeText("Search words", query);
   await advanceTimers(300);
@@ -43,14 +45,14 @@ test("Practise drills the filtered chapters", async () => {
 });
 
 test("the table shows only the cases introduced so far", async () => {
-  await renderApp(await createDevice({ chapterId: 2 }), "/word/rosa");
+  await renderApp(await createFakeDevice({ chapterId: 2 }), "/word/rosa");
 
   expect(screen.getByLabelText("accusative: rosās")).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^genitive/)).toBeNull();
 });
 
 test("the play button plays the word", async () => {
-  const device = await createDevice({ chapterId: 2 });
+  const device = await createFakeDevice({ chapterId: 2 });
   await renderApp(device, "/word/rosa");
   await pressButton("Play pronunciation");
 
@@ -58,7 +60,7 @@ test("the play button plays the word", async () => {
 });
 
 test("a missing clip hides the play button", async () => {
-  const device = await createDevice({ chapterId: 2 });
+  const device = await createFakeDevice({ chapterId: 2 });
   device.audioPlayer.missingWordIds.add("rosa");
   await renderApp(device, "/word/rosa");
 
@@ -66,7 +68,7 @@ test("a missing clip hides the play button", async () => {
 });
 
 test("the sound setting hides the play button", async () => {
-  const device = await createDevice({ chapterId: 2 });
+  const device = await createFakeDevice({ chapterId: 2 });
   await storeChanges(device, {
     settings: [{ key: "sound", value: false, updatedAt: 1, writeId: "a" }],
   });
