@@ -52,7 +52,7 @@ intrare: |
   The friends enter the country house and greet Lucius.
 portare: |
   Catulus nōn ambulat: Iūlia catulum portat.
-  Der Welpe läuft nicht selbst: Julia trägt den Welpen.
+  Der Welpe läuft nicht: Julia trägt den Welpen.
   The puppy is not walking: Julia is carrying the puppy.
 aqua: |
   Nautae aquam amant, Fīdus nōn amat.

@@ -1,9 +1,6 @@
 title: Lupus et agnus | Der Wolf und das Lamm | The wolf and the lamb
+laterWords: [potare, contra]
 glosses:
-  potare:
-    verb: pōtāre, pōtō, pōtāvī, pōtātum
-    de: trinken
-    en: drink
   supra:
     adv: suprā
     de: oben, oberhalb
@@ -12,10 +9,6 @@ glosses:
     adv: īnfrā
     de: unten, unterhalb
     en: below, lower down
-  contra:
-    prep: contrā + acc
-    de: gegen
-    en: against
 sentences: |
   Agnus ad rīvum stat et aquam pōtat.
   Ein Lamm steht an einem Bach und trinkt Wasser.
@@ -39,7 +32,7 @@ sentences: |
 
   Lupus tacet, nam causam īrae(gen) iam nōn habet.
   Der Wolf schweigt, denn er hat nun keinen Grund mehr zum Zorn.
-  The wolf is silent, for now he has no reason for anger.
+  The wolf is silent, for he no longer has a reason for anger.
 
   Tandem clāmat: "Sed tū cum amīcīs(amicus) semper lupōs rīdēs!"
   Schließlich schreit er: "Aber du lachst mit deinen Freunden immer die Wölfe aus!"

@@ -89,7 +89,7 @@ stultus: |
 superbus: |
   Domina superba ancillās nōn salūtat.
   Die stolze Herrin grüßt die Sklavinnen nicht.
-  The proud mistress does not greet the slave womans.
+  The proud mistress does not greet the slave women.
 superare: |
   Fīlius meus iam magistrum superat.
   Mein Sohn übertrifft schon seinen Lehrer.

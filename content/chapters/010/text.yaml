@@ -33,7 +33,7 @@ sentences: |
   Er bläst die Backen auf, dann fragt er die Söhne: "Bin ich nicht so groß wie der Stier?"
   She puffs out her cheeks, then asks her sons, "Am I not as big as the bull?"
 
-  Fīliī(nom) respondent: "Taurus magnus est, tū autem parva(nom f) es."
+  Fīliī(nom) respondent: "Taurus magnus est, tū autem parva(nom f) es(ind)."
   Die Söhne antworten: "Der Stier ist groß, du aber bist klein."
   The sons reply, "The bull is big, but you are small."
 
@@ -49,7 +49,7 @@ sentences: |
   Aber der dumme Frosch gehorcht nicht: Lange bläst er die Backen auf, und plötzlich platzt er.
   But the foolish frog does not obey: she puffs out her cheeks for a long time, and suddenly she bursts.
 
-  Taurus autem nihil videt et laetus per campum ambulat.
+  Taurus autem nihil(acc) videt et laetus per campum ambulat.
   Der Stier aber sieht nichts und spaziert fröhlich über das Feld.
   The bull, however, sees nothing and walks happily across the field.
 questions: |

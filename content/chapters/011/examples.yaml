@@ -92,7 +92,7 @@ flere: |
   The girl is weeping because her friend no longer lives in the village.
 olim: |
   Ōlim Iuppiter dē caelō in terram venit.
-  Einst kommt Jupiter vom Himmel auf die Erde.
+  Einmal kommt Jupiter vom Himmel auf die Erde.
   One day Jupiter comes down from heaven to earth.
 igitur: |
   Dominus dormit; tacēte igitur, puerī!

@@ -1,7 +1,7 @@
 title: Puer et lupus | Der Hirtenjunge und der Wolf | The boy who cried wolf
 sentences: |
   Ōlim puer prope vīcum agnōs cūstōdit.
-  Einst hütet ein Junge in der Nähe eines Dorfes Lämmer.
+  Einmal hütet ein Junge in der Nähe eines Dorfes Lämmer.
   One day a boy is guarding lambs near a village.
 
   Laetus nōn est, quod amīcī(nom) numquam in campum veniunt; dolum igitur parat.

@@ -12,7 +12,7 @@ sentences: |
   Während seine Freunde schreiben, sucht Marcus zwischen den Büchern seine Tafel, aber vergeblich.
   While his friends are writing, Marcus looks for his tablet among the books, but in vain.
 
-  "Quid agis, Mārce?" rogat magister. "Cūr nōn scrībis?"
+  "Quid(acc) agis, Mārce?" rogat magister. "Cūr nōn scrībis?"
   "Was tust du, Marcus?", fragt der Lehrer. "Warum schreibst du nicht?"
   "What are you doing, Marcus?" asks the teacher. "Why are you not writing?"
 
@@ -32,7 +32,7 @@ sentences: |
   Die Schüler lachen, und der Lehrer erkennt endlich: Die Worte von Marcus sind wahr.
   The pupils laugh, and at last the teacher understands: Marcus's words are true.
 
-  "Catulus bonus es", inquit. "Manē hīc et litterās disce!"
+  "Catulus bonus es(ind)", inquit. "Manē hīc et litterās disce!"
   "Du bist ein braver Welpe", sagt er. "Bleib hier und lerne die Buchstaben!"
   "You are a good puppy," he says. "Stay here and learn your letters!"
 

@@ -1,10 +1,5 @@
 title: Formīca et cicāda | Die Ameise und die Zikade | The ant and the cicada
-laterWords: [aestas, hiems]
-glosses:
-  saltare-dance:
-    verb: saltāre, saltō, saltāvī, saltātum; intransitive
-    de: tanzen
-    en: dance
+laterWords: [aestas, hiems, saltare]
 sentences: |
   Aestāte formīca magnā cūrā frūmentum(acc) colligit et sub terram trahit.
   Im Sommer sammelt die Ameise mit großer Sorgfalt Getreide und schleppt es unter die Erde.
@@ -22,7 +17,7 @@ sentences: |
   Aber die Zikade will nicht arbeiten; sie bleibt im Gras und fängt an zu singen.
   But the cicada does not want to work; she stays in the grass and begins to sing.
 
-  Mox hiems venit: cicāda multīs(abl) locīs(abl) cibum quaerit, sed nihil invenit.
+  Mox hiems venit: cicāda multīs(abl m) locīs(abl) cibum quaerit, sed nihil(acc) invenit.
   Bald kommt der Winter: Die Zikade sucht an vielen Orten Nahrung, aber sie findet nichts.
   Soon winter comes: the cicada looks for food in many places, but finds nothing.
 
@@ -34,7 +29,7 @@ sentences: |
   "Ich will essen", sagt sie, "und du hast genug: Hilf deiner Freundin!"
   "I want to eat," she says, "and you have enough: help your friend!"
 
-  "Quid cicādae(nom) aestāte faciunt?" rogat formīca; cicāda respondet: "Cantāmus."
+  "Quid(acc) cicādae(nom) aestāte faciunt?" rogat formīca; cicāda respondet: "Cantāmus."
   "Was machen die Zikaden im Sommer?", fragt die Ameise; die Zikade antwortet: "Wir singen."
   "What do cicadas do in summer?" asks the ant; the cicada replies, "We sing."
 
@@ -42,7 +37,7 @@ sentences: |
   Da sagt die Ameise: "Wenn ihr im Sommer singt, dann tanzt im Winter!"
   Then the ant says, "If you sing in summer, dance in winter!"
 
-  Ita cicāda nihil accipit et tandem cōnsilium(acc) formīcae(gen) intellegit.
+  Ita cicāda nihil(acc) accipit et tandem cōnsilium(acc) formīcae(gen) intellegit.
   So bekommt die Zikade nichts und versteht endlich den Rat der Ameise.
   So the cicada receives nothing, and at last she understands the ant's advice.
 questions: |

@@ -1,3 +1,3 @@
 title: Arīōn et delphīnus
-topic: Wiederholung | Revision
+topic: Wiederholung | Recap
 complete: true

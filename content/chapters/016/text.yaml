@@ -6,11 +6,11 @@ glosses:
     de: hinabspringen
     en: leap down
 sentences: |
-  Arīōn poēta in oppidīs(abl) Italiae(gen) cantat multumque aurum(acc) accipit.
+  Arīōn poēta in oppidīs(abl) Italiae(gen) cantat multumque(acc n) aurum(acc) accipit.
   Der Dichter Arion singt in den Städten Italiens und bekommt viel Gold.
   The poet Arion sings in the towns of Italy and receives much gold.
 
-  Tandem Tarentum relinquit et in Graeciam ad Periandrum rēgem nāvigat.
+  Tandem Tarentum(acc) relinquit et in Graeciam ad Periandrum rēgem nāvigat.
   Schließlich verlässt er Tarent und segelt nach Griechenland zu König Periander.
   At last he leaves Tarentum and sails to King Periander in Greece.
 

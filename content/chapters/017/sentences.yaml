@@ -25,7 +25,7 @@
   not: in silvam sacram, tūtās, est
 
   [S Populus līber] [D rēgī] [V nōn pāret].
-  Ein freies Volk gehorcht einem König nicht.
+  Ein freies Volk gehorcht keinem König.
   A free people does not obey a king.
   not: populō līberō, rēgem, nōn pārēs
 4: |

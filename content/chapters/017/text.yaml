@@ -1,11 +1,7 @@
 title: Mūs rūsticus et mūs urbānus | Die Landmaus und die Stadtmaus | The country mouse and the town mouse
-glosses:
-  triclinium-room:
-    noun: trīclīnium, trīclīniī n.
-    de: Speisezimmer
-    en: dining room
+laterWords: [triclinium]
 sentences: |
-  Mūs rūsticus mūrem urbānum in casam parvam invītat.
+  Mūs rūsticus mūrem urbānum(acc m) in casam parvam invītat.
   Eine Landmaus lädt eine Stadtmaus in ihre kleine Hütte ein.
   A country mouse invites a town mouse to his little cottage.
 
@@ -13,7 +9,7 @@ sentences: |
   Sie legt Getreide und ein paar Kräuter auf den Tisch, aber das Essen gefällt der Stadtmaus nicht.
   He puts grain and a few herbs on the table, but the dinner does not please the town mouse.
 
-  "Quam misera(nom sg f) est vīta(nom) tua(nom sg f)!" inquit mūs urbānus. "Venī mēcum: apud nōs(acc) nihil dēest."
+  "Quam misera(nom sg f) est vīta(nom) tua(nom sg f)!" inquit mūs urbānus. "Venī mēcum: apud nōs(acc) nihil(nom) dēest."
   "Wie elend dein Leben ist!", sagt die Stadtmaus. "Komm mit mir: Bei uns fehlt nichts."
   "How wretched your life is!" says the town mouse. "Come with me: at our house nothing is lacking."
 

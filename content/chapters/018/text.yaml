@@ -1,17 +1,12 @@
 title: Vulpēs et corvus | Der Fuchs und der Rabe | The fox and the raven
-laterWords: [volare, avis]
-glosses:
-  penna-feather:
-    noun: penna, pennae f.
-    de: Feder
-    en: feather
+laterWords: [volare, avis, penna]
 sentences: |
   Corvus cāseum dē mēnsā agricolae(gen) rapit et cum eā praedā in arborem altam volat.
   Ein Rabe raubt einen Käse vom Tisch eines Bauern und fliegt mit dieser Beute auf einen hohen Baum.
   A raven snatches a cheese from a farmer's table and flies into a tall tree with this plunder.
 
   Vulpēs(nom sg) callida(nom sg f), dum in umbrā eius(f) arboris sedet, eum cōnspicit.
-  Ein schlauer Fuchs erblickt ihn, während er im Schatten dieses Baumes sitzt.
+  Während ein schlauer Fuchs im Schatten dieses Baumes sitzt, erblickt er ihn.
   A clever fox catches sight of him while she is sitting in the shade of that tree.
 
   Cāseum cupit quidem, sed ad eum accēdere nōn potest; itaque dolum parat.
@@ -22,7 +17,7 @@ sentences: |
   "Sei gegrüßt, Rabe!", sagt er. "Wie schön ist deine Gestalt, wie schwarz sind deine Federn!"
   "Hello, raven!" she says. "How beautiful your shape is, how black your feathers are!"
 
-  "Sī etiam vōx(nom) tua(nom sg f) clāra(nom sg f) est, rēx(nom) cūnctārum avium es; sed fortasse cantāre nescīs."
+  "Sī etiam vōx(nom) tua(nom sg f) clāra(nom sg f) est, rēx(nom) cūnctārum avium es(ind); sed fortasse cantāre nescīs."
   "Wenn auch noch deine Stimme klar ist, bist du der König aller Vögel; aber vielleicht kannst du nicht singen."
   "If your voice is clear as well, you are the king of all the birds; but perhaps you do not know how to sing."
 
@@ -43,7 +38,7 @@ sentences: |
   After these words she goes away into the wood with her plunder.
 
   Corvus miser tandem dolum eius(f) sentit et tacet.
-  Der arme Rabe bemerkt endlich seine List und schweigt.
+  Der arme Rabe bemerkt endlich dessen List und schweigt.
   At last the poor raven notices her trick, and he is silent.
 questions: |
   Woher hat der Rabe den Käse? | Where did the raven get the cheese?

@@ -96,5 +96,5 @@
 
   [S Lepus] [V nescit] {aci [S testūdinem] [A intereā] [A ad arborem] [V pervenīre]}.
   Der Hase weiß nicht, dass die Schildkröte inzwischen zum Baum gelangt.
-  The hare does not know that the tortoise is meanwhile reaching the tree.
+  The hare does not know that meanwhile the tortoise is arriving at the tree.
   not: testūdō, leporem, nescīre

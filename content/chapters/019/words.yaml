@@ -83,7 +83,7 @@ certus:
   en: certain, sure | fixed, definite, reliable
 
 contendere:
-  verb: contendere, contendō, contendī, contentum
+  verb: contendere, contendō, contendī, contentum; intransitive
   de: eilen, sich anstrengen, kämpfen, behaupten | wetteifern, sich messen, sich beeilen, streiten
   en: hurry, strive, compete, claim | hasten, march, contend, fight, struggle, maintain, assert
 procedere:

@@ -13,7 +13,7 @@ sentences: |
   Mars aber liebte Numitors Tochter, und bald war sie Mutter von Zwillingen.
   But Mars loved Numitor's daughter, and soon she was the mother of twins.
 
-  Amūlius, postquam id(acc) audīvit, valdē timuit servīsque imperāvit: "Iacite puerōs in Tiberim!"
+  Amūlius, postquam id(acc) audīvit, valdē timuit servīsque(dat) imperāvit: "Iacite puerōs in Tiberim!"
   Nachdem Amulius das gehört hatte, bekam er große Angst und befahl seinen Sklaven: "Werft die Jungen in den Tiber!"
   When Amulius heard this, he was very much afraid and commanded his slaves, "Throw the boys into the Tiber!"
 

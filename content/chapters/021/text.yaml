@@ -1,13 +1,6 @@
 title: Mūrus Rōmae | Die Mauer Roms | The wall of Rome
+laterWords: [sex, duodecim]
 glosses:
-  sex-six:
-    num: sex
-    de: sechs
-    en: six
-  duodecim-twelve:
-    num: duodecim
-    de: zwölf
-    en: twelve
   vultur:
     noun: vultur, vulturis m.
     de: Geier
@@ -29,7 +22,7 @@ sentences: |
   Deshalb saßen die Zwillinge lange da und warteten auf ein Zeichen der Götter.
   And so the twins sat for a long time and waited for a sign from the gods.
 
-  Prīmō(primo) fortūna(nom) Remō(dat) fāvit, nam sex vulturēs(acc) vīdit; mox autem Rōmulus duodecim cōnspexit.
+  Prīmō(primo) fortūna(nom) Remō(dat) fāvit, nam is sex vulturēs(acc) vīdit; mox autem Rōmulus duodecim cōnspexit.
   Zuerst war das Glück Remus gewogen, denn er sah sechs Geier; bald aber erblickte Romulus zwölf.
   At first fortune favoured Remus, for he saw six vultures; but soon Romulus caught sight of twelve.
 

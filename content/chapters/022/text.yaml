@@ -5,7 +5,7 @@ sentences: |
   Anfangs fehlten den Römern Ehefrauen; deshalb beschloss Romulus, die Sabiner mit ihren Familien zu Spielen einzuladen.
   At first the Romans lacked wives, and so Romulus decided to invite the Sabines with their families to some games.
 
-  Dum cūnctī(nom pl) lūdōs spectant, rēx(nom) signum(acc) dedit: Rōmānī(nom pl) virginēs(acc) rapuērunt patrēsque eārum ex oppidō(abl) pepulērunt.
+  Dum cūnctī(nom pl) lūdōs spectant, rēx(nom) signum(acc) dedit: Rōmānī(nom pl) virginēs(acc) rapuērunt patrēsque(acc) eārum ex oppidō(abl) pepulērunt.
   Während alle den Spielen zuschauten, gab der König ein Zeichen: Die Römer raubten die jungen Frauen und vertrieben deren Väter aus der Stadt.
   While everyone was watching the games, the king gave a signal: the Romans seized the young women and drove their fathers out of the town.
 
@@ -17,7 +17,7 @@ sentences: |
   Später griffen die Sabiner wegen dieses großen Unrechts zu den Waffen und stiegen mithilfe einer List auf das Kapitol.
   Later the Sabines took up arms because of so great a wrong, and by a trick they climbed the Capitol.
 
-  Rōmānī(nom pl) restitērunt oppidumque dēfendērunt; multī(nom pl) virī(nom) in eō(n) proeliō(abl) cecidērunt.
+  Rōmānī(nom pl) restitērunt oppidumque(acc) dēfendērunt; multī(nom pl) virī(nom) in eō(n) proeliō(abl) cecidērunt.
   Die Römer leisteten Widerstand und verteidigten ihre Stadt; viele Männer fielen in dieser Schlacht.
   The Romans resisted and defended their town; many men fell in that battle.
 

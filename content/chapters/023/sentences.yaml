@@ -66,7 +66,7 @@
 
   {main [S Herculēs] [O leōnem] [V cēpit]} {main [C et] [O collum eius] [V pressit]}.
   Herkules fasste den Löwen und drückte dessen Hals zu.
-  Hercules caught the lion and pressed its neck.
+  Hercules caught the lion and squeezed its neck.
   not: collum suum, collum eōrum, pressī
 
   [S Agricolae] [V dīcunt] {aci [S vītam suam] [P dūram] [V esse]}.

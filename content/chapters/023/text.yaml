@@ -1,20 +1,15 @@
 title: Narcissus | Narziss | Narcissus
-laterWords: [somnus]
-glosses:
-  fons-spring:
-    noun: fōns, fontis m.
-    de: Quelle
-    en: spring
+laterWords: [somnus, fons]
 sentences: |
   Multae(nom) nymphae(nom) Narcissum, puerum pulchrum(acc m), amāvērunt fōrmamque eius(m) laudāvērunt.
   Viele Nymphen liebten Narziss, einen schönen Jungen, und lobten seine Schönheit.
   Many nymphs loved Narcissus, a handsome boy, and praised his beauty.
 
-  Ēchō quoque eī(dat m) amōrem suum(acc m) ostendit(perf), sed puer(nom) dūrus negāvit sē(acc) eam dīligere.
+  Ēchō quoque eī(dat m) amōrem suum(acc m) ostendit(perf), sed puer(nom) dūrus negāvit sē(acc sg) eam dīligere.
   Auch Echo zeigte ihm ihre Liebe, aber der hartherzige Junge sagte, dass er sie nicht liebe.
   Echo too showed him her love, but the hard-hearted boy said that he did not love her.
 
-  Nympha(nom) misera(nom sg f) sē(acc) in spēluncam recēpit; dēnique nihil nisi vōx(nom) eius(f) inter saxa(acc) mānsit.
+  Nympha(nom) misera(nom sg f) sē(acc sg) in spēluncam recēpit; dēnique nihil(nom) nisi vōx(nom) eius(f) inter saxa(acc) mānsit.
   Die unglückliche Nymphe zog sich in eine Höhle zurück; schließlich blieb nichts als ihre Stimme zwischen den Felsen.
   The unhappy nymph withdrew into a cave; finally nothing but her voice remained among the rocks.
 
@@ -26,7 +21,7 @@ sentences: |
   Während Narziss aus einer Quelle trank, erblickte er sein eigenes Bild im Wasser und brannte sofort vor Liebe.
   While Narcissus was drinking from a spring, he caught sight of his own image in the water and at once burned with love.
 
-  Prīmō(primo) putāvit sē(acc) puerum vērum(acc m) vidēre, eumque ad sē(acc) vocāvit.
+  Prīmō(primo) putāvit sē(acc sg) puerum vērum(acc m) vidēre, eumque ad sē(acc sg) vocāvit.
   Zuerst glaubte er, einen echten Jungen zu sehen, und rief ihn zu sich.
   At first he thought that he was seeing a real boy, and he called him over.
 
@@ -34,7 +29,7 @@ sentences: |
   Oft versuchte er, ihn zu berühren, aber immer berührte er das Wasser.
   He often tried to touch him, but he always touched the water.
 
-  Tandem intellēxit sē(acc) imāginem suam amāre; tamen discēdere nōn potuit.
+  Tandem intellēxit sē(acc sg) imāginem suam amāre; tamen discēdere nōn potuit.
   Endlich erkannte er, dass er sein eigenes Bild liebte; trotzdem konnte er nicht weggehen.
   At last he realised that he loved his own image; nevertheless he could not go away.
 

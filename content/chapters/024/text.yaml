@@ -1,25 +1,5 @@
 title: Herculēs et leō | Herkules und der Löwe | Hercules and the lion
-glosses:
-  pellis-hide:
-    noun: pellis, pellis f.
-    de: Fell, Haut
-    en: hide, skin
-  duo-two:
-    num: duo, duae, duo
-    de: zwei
-    en: two
-  ostium-entrance:
-    noun: ōstium, ōstiī n.
-    de: Eingang
-    en: entrance
-  alter-other:
-    adj: alter, altera, alterum; noComparison
-    de: der eine, der andere (von zweien)
-    en: one, the other (of two)
-  dolium-jar:
-    noun: dōlium, dōliī n.
-    de: Fass
-    en: storage jar
+laterWords: [pellis, duo, ostium, alter, dolium]
 sentences: |
   Leō(nom) ferus quondam prope Nemeam in spēluncā vīxit.
   Ein wilder Löwe lebte einst in der Nähe von Nemea in einer Höhle.
@@ -29,7 +9,7 @@ sentences: |
   Dieses Ungeheuer tötete nicht nur Lämmer und Stiere, sondern auch viele Hirten.
   This monster killed not only lambs and bulls but also many shepherds.
 
-  Itaque Eurystheus rēx(nom) Herculem ad sē(acc) vocāvit eumque leōnem interficere iussit.
+  Itaque Eurystheus rēx(nom) Herculem ad sē(acc sg) vocāvit eumque leōnem interficere iussit.
   Deshalb rief König Eurystheus Herkules zu sich und befahl ihm, den Löwen zu töten.
   And so King Eurystheus summoned Hercules and ordered him to kill the lion.
 
@@ -41,11 +21,11 @@ sentences: |
   Zuerst schoss er Pfeile ab, aber sie fielen vom Rücken des Löwen auf die Erde.
   At first he shot arrows, but they fell from the lion's back to the ground.
 
-  Deinde bēstiam gladiō(abl) petīvit, sed frūstrā: leō(nom) sē(acc) in spēluncam suam recēpit.
+  Deinde bēstiam gladiō(abl) petīvit, sed frūstrā: leō(nom) sē(acc sg) in spēluncam suam recēpit.
   Dann griff er das Tier mit dem Schwert an, aber vergeblich: Der Löwe zog sich in seine Höhle zurück.
   Then he attacked the beast with his sword, but in vain: the lion withdrew into its cave.
 
-  Sīc Herculēs(nom) cognōvit sē(acc) mōnstrum(acc) propter pellem dūram vulnerāre nōn posse.
+  Sīc Herculēs(nom) cognōvit sē(acc sg) mōnstrum(acc) propter pellem dūram vulnerāre nōn posse.
   So erkannte Herkules, dass er das Ungeheuer wegen des harten Fells nicht verwunden konnte.
   In this way Hercules found out that he could not wound the monster because of its hard hide.
 
@@ -53,23 +33,23 @@ sentences: |
   Nachdem der schlaue Mann dann gesehen hatte, dass die Höhle zwei Eingänge hatte, verschloss er den einen mit Felsen und ging durch den anderen hinein.
   Then, when the clever man saw that the cave had two entrances, he closed one with rocks and went in through the other.
 
-  Leō(nom) saevus surrēxit, sed Herculēs(nom) nōn cessit: sine armīs(abl) ad eum accessit collumque eius(m) pressit.
+  Leō(nom) saevus surrēxit, sed Herculēs(nom) nōn cessit: sine armīs(abl) ad eum accessit collumque(acc) eius(m) pressit.
   Der wütende Löwe erhob sich, aber Herkules wich nicht: Ohne Waffen trat er an ihn heran und drückte ihm den Hals zu.
   The savage lion rose, but Hercules did not give way: he went up to it without weapons and squeezed its neck.
 
-  Mōnstrum(nom) diū restitit, sed sē(acc) līberāre nōn potuit.
+  Mōnstrum(nom) diū restitit, sed sē(acc sg) līberāre nōn potuit.
   Das Ungeheuer leistete lange Widerstand, konnte sich aber nicht befreien.
   The monster resisted for a long time but could not free itself.
 
-  Pāstōrēs(nom) virtūtem victōris laudāvērunt et dīxērunt sē(acc) tandem tūtōs esse.
+  Pāstōrēs(nom) virtūtem victōris laudāvērunt et dīxērunt sē(acc pl) tandem tūtōs esse.
   Die Hirten lobten die Tapferkeit des Siegers und sagten, dass sie endlich sicher seien.
   The shepherds praised the victor's courage and said that they were safe at last.
 
-  Herculēs(nom) leōnem mortuum(acc m) ad rēgem portāvit eīque praedam suam ostendit(perf).
+  Herculēs(nom) leōnem mortuum(acc m) ad rēgem portāvit eīque(dat m) praedam suam ostendit(perf).
   Herkules trug den toten Löwen zum König und zeigte ihm seine Beute.
   Hercules carried the dead lion to the king and showed him his prize.
 
-  Is vērō(vero), postquam tantam bēstiam aspexit, fūgit et sē(acc) in magnum(acc n) dōlium(acc) condidit.
+  Is vērō(vero), postquam tantam bēstiam aspexit, fūgit et sē(acc sg) in magnum(acc n) dōlium(acc) condidit.
   Der aber floh, nachdem er das gewaltige Tier erblickt hatte, und verbarg sich in einem großen Fass.
   But when the king caught sight of so great a beast, he fled and hid himself in a large jar.
 
