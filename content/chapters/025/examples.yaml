@@ -33,7 +33,7 @@ carmen: |
 otium: |
   Dominus in ōtiō librōs legit; servīs(servus) ōtium nōn est.
   Der Herr liest in seiner freien Zeit Bücher; die Sklaven haben keine freie Zeit.
-  The master reads books at his leisure; the slaves have no leisure.
+  The master reads books in his leisure time; the slaves have no leisure.
 consumere: |
   Nautae aquam cōnsūmpsērunt; itaque īnsulam quaerunt.
   Die Seeleute haben das Wasser verbraucht; deshalb suchen sie eine Insel.
@@ -85,7 +85,7 @@ ius: |
 scelus: |
   Rōmulus frātrem suum occīdit. Quantum scelus!
   Romulus hat seinen eigenen Bruder getötet. Was für ein großes Verbrechen!
-  Romulus has killed his own brother. What a great crime!
+  Romulus has killed his own brother. What an enormous crime!
 plebs: |
   Plēbs in forō frūmentum et lūdōs poscit.
   Das einfache Volk fordert auf dem Forum Getreide und Spiele.

@@ -45,7 +45,7 @@ arx: |
 incendere: |
   Hostēs vīcōs, per quōs iter faciēbant, incendērunt.
   Die Feinde zündeten die Dörfer an, durch die sie zogen.
-  The enemies set on fire the villages through which they were marching.
+  The enemies set fire to the villages through which they were marching.
 flamma: |
   Nautae flammās, quae ē monte surgēbant, procul vīdērunt.
   Die Seeleute sahen von Weitem die Flammen, die aus dem Berg aufstiegen.

@@ -96,7 +96,7 @@
 
   [S Scelus], {rel [A ob quod(qui)] [S prīnceps] [V fūgit]}, [P magnum] [V erat].
   Das Verbrechen, wegen dessen der Fürst floh, war groß.
-  The crime because of which the chief fled was great.
+  The crime on account of which the chief fled was a great one.
   not: ob quem, ob quae, magnus
 6: |
   [S Poēta], {rel [O cuius carmina] [V legimus]}, [P nōtus] [V est].

@@ -45,5 +45,5 @@
     Whose flock is coming out of the cave?
 
     Coniūnx Ulixem domī exspectābat.
-    Seine Ehefrau wartete zu Hause auf Odysseus.
+    Zu Hause wartete auf Odysseus seine Ehefrau.
     Ulysses' wife was waiting for him at home.

@@ -1,9 +1,6 @@
 title: Horātius in ponte | Horatius auf der Brücke | Horatius on the bridge
+laterWords: [scutum]
 glosses:
-  scutum-shield:
-    noun: scūtum, scūtī n.
-    de: Schild
-    en: shield
   fragor-crash:
     noun: fragor, fragōris m.
     de: Krachen, Getöse
@@ -39,7 +36,7 @@ sentences: |
 
   Dum cēterī labōrant, Horātius in prīmā parte pontis cōnstitit(consistere) et hostēs(acc) ab urbe prohibuit.
   Während die Übrigen arbeiteten, stellte sich Horatius auf dem vordersten Teil der Brücke auf und hielt die Feinde von der Stadt fern.
-  While the others were working, Horatius took his stand on the first part of the bridge and kept the enemy away from the city.
+  While the others were working, Horatius took his stand on the foremost part of the bridge and kept the enemy away from the city.
 
   Etrūscī(nom) prīmō(primo) accēdere nōn audēbant; deinde ex omnibus(abl f) partibus tēla(acc) in eum iēcērunt.
   Die Etrusker wagten zuerst nicht heranzukommen; dann warfen sie von allen Seiten Geschosse auf ihn.

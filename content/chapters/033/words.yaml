@@ -57,7 +57,7 @@ adulescens:
   de: junger Mann, Jugendlicher | Jüngling, Heranwachsender, junge Mann, Jugendliche, jung
   en: young man, youth | adolescent, young person, teenager, young
 praestare:
-  verb: praestāre, praestō, praestitī, praestitum + dat/acc
+  verb: praestāre, praestō, praestitī, praestātūrus + dat/acc
   de: übertreffen (mit Dat.), leisten (mit Akk.), zeigen (mit Akk.) | erweisen, beweisen, erfüllen, gewähren, überlegen sein, voranstehen, sich auszeichnen
   en: surpass (with dat.), perform (with acc.), show (with acc.) | excel, outdo, be superior (to), be better than, stand out, provide, display, fulfil, fulfill
 

@@ -36,7 +36,7 @@
 
   [S Puella trīstis] [A vehementer] [V flet].
   Das traurige Mädchen weint heftig.
-  The sad girl is weeping violently.
+  The sad girl is weeping bitterly.
   not: puellam trīstem, puellae trīstī, flent
 5: |
   [S Dux] [O viam] [A dīligenter] [V dēmōnstrat].

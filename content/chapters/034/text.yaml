@@ -21,7 +21,7 @@ sentences: |
   Deshalb weckte Cloelia in der Nacht ihre Freundinnen und führte sie zum Ufer.
   And so Cloelia woke her friends in the night and led them to the bank.
 
-  "Natāte fortiter!", inquit. "Sīc facile(facile) domum redīre possumus."
+  "Natāte fortiter!" inquit. "Sīc facile(facile) domum redīre possumus."
   "Schwimmt tapfer!", sagte sie. "So können wir leicht nach Hause zurückkehren."
   "Swim bravely!" she said. "In this way we can easily return home."
 

@@ -95,7 +95,7 @@ agmen:
   de: Heereszug, Zug, Schar | Kolonne, Marschkolonne, Heer, Trupp
   en: column (of soldiers), army on the march, procession | army, line, marching column, troop, band
 praeesse:
-  verb: praeesse, praesum, praefuī + dat
+  verb: praeesse, praesum, praefuī + dat; noImperative
   de: an der Spitze stehen, leiten, befehligen | vorstehen, anführen, führen, kommandieren, verwalten
   en: be in charge (of), be in command (of) | command, lead, be at the head (of), preside (over), govern
 demonstrare:

@@ -1,13 +1,5 @@
 title: Horātiī et Cūriātiī | Die Horatier und die Curiatier | The Horatii and the Curiatii
-glosses:
-  duo-two:
-    num: duo, duae, duo
-    de: zwei
-    en: two
-  tres-three:
-    num: trēs, tria
-    de: drei
-    en: three
+laterWords: [duo, tres]
 sentences: |
   Rōmānī(nom) cum(cum-with) Albānīs bellum(acc) gerēbant, sed ducēs(nom) magnam caedem vītāre cupiēbant.
   Die Römer führten mit den Albanern Krieg, aber die Anführer wollten ein großes Blutbad vermeiden.

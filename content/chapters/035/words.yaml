@@ -36,7 +36,7 @@ legio:
   de: Legion
   en: legion
 superesse:
-  verb: superesse, supersum, superfuī + dat
+  verb: superesse, supersum, superfuī + dat; noImperative
   de: übrig sein, überleben | übrig bleiben, übrigbleiben, noch vorhanden sein, am Leben bleiben
   en: be left, survive | remain, be left over, outlive
 
@@ -108,7 +108,7 @@ ordo:
   de: Reihe, Ordnung, Stand | Rang, Reihenfolge, Glied, Klasse
   en: row, order, rank | line, class, series, arrangement
 cernere:
-  verb: cernere, cernō, crēvī, crētum
+  verb: cernere, cernō, crēvī
   de: (deutlich) sehen, erkennen, wahrnehmen | bemerken, erblicken, unterscheiden
   en: see (clearly), make out, perceive | discern, distinguish, notice
 haud:

@@ -15,7 +15,7 @@
   not: convocāvit, convocāverant, amīcōrum
 
   [P Laetī] [V erāmus], {sub [C quia] [O nōs] [A hospitiō] [V excēperātis]}.
-  Wir waren froh, weil ihr uns mit Gastfreundschaft aufgenommen hattet.
+  Wir waren froh, weil ihr uns gastfreundlich aufgenommen hattet.
   We were happy because you had received us with hospitality.
   not: excēperāmus, excipitis, nōbīs
 3: |

@@ -1,9 +1,5 @@
 title: Dīdō et Aenēās | Dido und Aeneas | Dido and Aeneas
-glosses:
-  clam-secretly:
-    adv: clam
-    de: heimlich
-    en: secretly
+laterWords: [clam]
 sentences: |
   Aenēās, quī(qui nom sg) cum(cum-with) sociīs Trōiā fūgerat, Italiam petēbat.
   Aeneas, der mit seinen Gefährten aus Troja geflohen war, war auf dem Weg nach Italien.

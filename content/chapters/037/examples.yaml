@@ -5,7 +5,7 @@ cras: |
 futurus: |
   Formīca iam aestāte dē hieme futūrā cōgitat.
   Die Ameise denkt schon im Sommer an den künftigen Winter.
-  Even in summer the ant thinks about the winter to come.
+  In summer the ant is already thinking about the winter to come.
 vates: |
   Vātēs caecus Ulixī viam mōnstrābit.
   Ein blinder Seher wird Odysseus den Weg zeigen.

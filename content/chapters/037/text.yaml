@@ -46,7 +46,7 @@ sentences: |
 
   Aenēās autem animōs eōrum(m) cōnfirmāvit: "Nūllum(acc m) labōrem timēbimus, amīcī(voc). Aliquandō in patriā novā fēlīcēs(nom m) erimus!"
   Aeneas aber stärkte ihren Mut: "Wir werden keine Mühe fürchten, Freunde. Irgendwann werden wir in einer neuen Heimat glücklich sein!"
-  But Aeneas strengthened their spirits: "We shall fear no hardship, friends. Some day we shall be happy in a new homeland!"
+  But Aeneas strengthened their courage: "We shall fear no hardship, friends. Some day we shall be happy in a new homeland!"
 questions: |
   Warum soll die Sibylle mit ihrer Stimme antworten? | Why is the Sibyl asked to answer with her voice?
   - In der Höhle ist es zum Lesen zu dunkel. | The cave is too dark for reading.

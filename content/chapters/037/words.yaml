@@ -45,7 +45,7 @@ prodesse:
   de: nützen, nützlich sein | nutzen, helfen, von Nutzen sein, guttun
   en: be of use (to), benefit | be useful (to), help, do good (to), be good for, profit
 interesse:
-  verb: interesse, intersum, interfuī + dat
+  verb: interesse, intersum, interfuī + dat; noImperative
   de: teilnehmen (an), dazwischenliegen | dabei sein, beiwohnen, dazwischen sein, dazwischen liegen, anwesend sein, sich unterscheiden
   en: take part (in), lie between | attend, be present (at), participate (in), be between, be among, differ
 avus:

@@ -9,7 +9,7 @@ sentences: |
   Aeneas stieg zusammen mit der Sibylle in die Unterwelt hinab, weil er seinen toten Vater sehen wollte.
   Aeneas went down to the underworld together with the Sibyl, because he wanted to see his dead father.
 
-  Anchīsēs, ubi(ubi-when) fīlium pium(acc m) cōnspexit, "Tandem ades(ind)!", inquit. "Nunc tibi posterōs tuōs ostendam, et fāta(acc) tua(acc) nōscēs."
+  Anchīsēs, ubi(ubi-when) fīlium pium(acc m) cōnspexit, "Tandem ades(ind)!" inquit. "Nunc tibi posterōs tuōs ostendam, et fāta(acc) tua(acc) nōscēs."
   Sobald Anchises seinen pflichtbewussten Sohn erblickte, sagte er: "Endlich bist du da! Jetzt werde ich dir deine Nachkommen zeigen, und du wirst dein Schicksal kennenlernen."
   When Anchises caught sight of his dutiful son, he said, "At last you are here! Now I shall show you your descendants, and you will learn your destiny."
 

@@ -1,11 +1,12 @@
 crescere:
-  verb: crēscere, crēscō, crēvī, crētum; intransitive
+  verb: crēscere, crēscō, crēvī; intransitive
   de: wachsen, zunehmen | größer werden, anwachsen, heranwachsen, steigen, sich vermehren
   en: grow, increase | rise, grow up, get bigger, thrive, swell
 noscere:
   verb: nōscere, nōscō, nōvī, nōtum
   de: kennenlernen, erkennen, (Perfekt) kennen | kennen lernen, erfahren, wissen
   en: get to know, learn, (perfect) know | come to know, find out, recognise, recognize, become acquainted with
+  overrides: {fut ptcp: "", fut inf act: ""}
 nepos:
   noun: nepōs, nepōtis m.
   de: Enkel, Nachkomme | Enkelsohn, Enkelkind, Neffe

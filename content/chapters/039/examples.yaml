@@ -72,8 +72,8 @@ rursus: |
   If I fall, I shall get up again.
 superus: |
   Iuppiter deōs superōs regit, Plūtō īnferōs.
-  Jupiter herrscht über die oberen Götter, Pluto über die Unterwelt.
-  Jupiter rules the gods of the upper world, and Pluto the underworld.
+  Jupiter herrscht über die oberen Götter, Pluto über die der Unterwelt.
+  Jupiter rules the gods of the upper world, and Pluto those of the underworld.
 filum: |
   Sī hoc fīlum trāxeris, tōtam tunicam perdēs.
   Wenn du an diesem Faden ziehst, wirst du die ganze Tunika ruinieren.

@@ -12,7 +12,7 @@ canere:
   en: sing, play (an instrument), sing of | sound, chant, sing about
 lyra:
   noun: lyra, lyrae f.
-  de: Leier, Lyra | Laute
+  de: Leier, Lyra
   en: lyre
 dulcis:
   adj: dulcis, dulce

@@ -55,7 +55,7 @@ sentences: |
 
   Tandem Thēseus celeriter cessit, hostem ā tergō petīvit, gladiō(abl) interfēcit.
   Schließlich wich Theseus schnell aus, griff den Feind von hinten an und tötete ihn mit dem Schwert.
-  At last Theseus quickly gave way, attacked his enemy from behind and killed him with the sword.
+  At last Theseus quickly stepped aside, attacked his enemy from behind and killed him with the sword.
 
   Fīlum(nom) eum incolumem(m) ad portam redūxit, ubi(ubi) Ariadna fidēlis(nom f) exspectābat.
   Der Faden führte ihn unversehrt zum Tor zurück, wo die treue Ariadne wartete.
@@ -76,6 +76,6 @@ questions: |
   + Ihr Vater wird sie sonst bestrafen. | Her father will punish her otherwise.
 
   Wie gewinnt Theseus den Kampf? | How does Theseus win the fight?
-  + Er weicht aus und greift von hinten an. | He gives way and attacks from behind.
+  + Er weicht aus und greift von hinten an. | He steps aside and attacks from behind.
   - Er fesselt den Gegner mit dem Faden. | He ties up his enemy with the thread.
   - Er überrascht den Gegner im Schlaf. | He surprises his enemy in his sleep.
