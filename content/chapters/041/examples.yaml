@@ -49,7 +49,7 @@ onus: |
 pondus: |
   Pōns ligneus pondus carrī vix sustinet.
   Die Holzbrücke hält das Gewicht des Karrens kaum aus.
-  The wooden bridge hardly bears the weight of the cart.
+  The wooden bridge can hardly bear the weight of the cart.
 firmus: |
   Domus nostra firma est: nūllā tempestāte movētur.
   Unser Haus ist fest: Es wird von keinem Sturm erschüttert.

@@ -45,14 +45,14 @@ scutum: |
 deicere: |
   Māla ventō dē arbore dēiciēbantur.
   Die Äpfel wurden durch den Wind vom Baum hinabgeworfen.
-  The apples were being thrown down from the tree by the wind.
+  The apples were being knocked down from the tree by the wind.
 tribunus: |
   Iūra plēbis ā tribūnīs dēfendēbantur.
   Die Rechte des einfachen Volkes wurden von den Tribunen verteidigt.
   The rights of the common people were defended by the tribunes.
 militaris: |
   Signa mīlitāria ante agmen portābantur.
-  Die militärischen Feldzeichen wurden vor dem Heereszug hergetragen.
+  Die Feldzeichen der Soldaten wurden vor dem Heereszug hergetragen.
   The military standards were carried in front of the column.
 vigilia: |
   Tertiā vigiliā ā cūstōde excitāberis.

@@ -1,9 +1,5 @@
 title: Ānserēs Capitōliī | Die Gänse des Kapitols | The geese of the Capitol
-glosses:
-  quotannis-yearly:
-    adv: quotannīs
-    de: jedes Jahr
-    en: every year
+laterWords: [quotannis]
 sentences: |
   Gallī(nom) Rōmam iam occupāverant; Capitōlium(nom) tantum(tantum) ā Rōmānīs(abl m) dēfendēbātur.
   Die Gallier hatten Rom schon besetzt; nur das Kapitol wurde von den Römern verteidigt.

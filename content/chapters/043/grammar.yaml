@@ -40,7 +40,7 @@
 
     Rōmānī lēgēs scrīptās habēbant.
     Die Römer hatten geschriebene Gesetze.
-    The Romans had written laws.
+    The Romans possessed written laws.
 
     Fēminae mīlitibus vulnerātīs aquam dant.
     Die Frauen geben den verwundeten Soldaten Wasser.

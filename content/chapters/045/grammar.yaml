@@ -4,7 +4,7 @@
   de: |
     Der Stamm dieser Substantive endet auf **e**. Du erkennst die **e-Deklination** (5. Deklination) am Genitiv: *rēs, reī*; *diēs, diēī*. Nach einem Vokal ist das e dort lang, nach einem Konsonanten kurz.
 
-    Die Wörter sind **feminin**. Maskulin sind nur *merīdiēs* und *diēs*; in der Bedeutung "Termin" ist aber auch *diēs* oft feminin. Alle Pluralformen bilden nur *rēs* und *diēs*.
+    Die Wörter sind **feminin**. Maskulin sind nur *merīdiēs* und *diēs*; in der Bedeutung "Termin" ist aber auch *diēs* oft feminin. Nur *rēs* und *diēs* haben einen vollständigen Plural.
 
     Mehrdeutig sind *reī* (Genitiv und Dativ Singular) und *rēs* (Nominativ Singular, Nominativ und Akkusativ Plural).
 

@@ -105,7 +105,7 @@ tot: |
 calamitas: |
   In calamitāte vērī(verus) amīcī cognōscuntur.
   Im Unglück erkennt man die wahren Freunde.
-  True friends are recognised in a disaster.
+  True friends are recognised in times of disaster.
 motus: |
   Fīdus omnēs mōtūs coquī dīligenter spectat.
   Fidus beobachtet aufmerksam alle Bewegungen des Kochs.

@@ -45,8 +45,8 @@
   not: trēs diēs, dēditus est, dēdidit
 
   [S Haec arbor] [A bis in annō] [O frūctūs] [V dat].
-  Dieser Baum gibt zweimal im Jahr Früchte.
-  This tree gives fruit twice a year.
+  Dieser Baum liefert zweimal im Jahr Früchte.
+  This tree yields fruit twice a year.
   not: semel in annō, duo in annō, frūctuum
 6: |
   [S Cīvitās] [A duōbus annīs] [O trēs calamitātēs] [V accēpit].

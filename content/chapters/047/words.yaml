@@ -12,7 +12,7 @@ quattuor:
   en: four | 4
 quot:
   pron: quot
-  de: wie viele? | wieviele, wie viel, wieviel
+  de: wie viele? | wieviele
   en: how many? | as many as
 pretium:
   noun: pretium, pretiī n.
@@ -105,7 +105,7 @@ dedere:
 
 tot:
   pron: tot
-  de: so viele | soviele, so viel
+  de: so viele | soviele, ebenso viele
   en: so many | as many, that many
 calamitas:
   noun: calamitās, calamitātis f.

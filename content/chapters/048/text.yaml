@@ -63,7 +63,7 @@ sentences: |
 
   Magna(nom f) pars exercitūs(gen) āmissa(nom f) erat; sed Hannibal rem perfēcerat, quam(qui) nēmō Rōmae(loc) exspectāverat.
   Ein großer Teil des Heeres war verloren gegangen; aber Hannibal hatte eine Tat vollbracht, die in Rom niemand erwartet hatte.
-  A large part of the army had been lost; but Hannibal had achieved a thing that nobody in Rome had expected.
+  A large part of the army had been lost; but Hannibal had achieved something that nobody in Rome had expected.
 questions: |
   Womit macht Hannibal seinen Soldaten am Fuß der Alpen Mut? | How does Hannibal encourage his soldiers at the foot of the Alps?
   - Die Gallier werden ihnen den Weg zeigen | The Gauls will show them the way

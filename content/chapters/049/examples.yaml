@@ -112,7 +112,7 @@ ter: |
   After being called three times, Fidus at last came out of the garden.
 nimium: |
   Quīntus in amphitheātrō nimium clāmāvit; nunc vōce caret.
-  Quintus hat im Amphitheater zu sehr geschrien; jetzt hat er keine Stimme.
+  Quintus hat im Amphitheater zu viel geschrien; jetzt hat er keine Stimme.
   Quintus shouted too much in the amphitheatre; now he has no voice.
 scilicet: |
   Quis cāseum in mēnsā relictum ēdit? Fīdus scīlicet!

@@ -48,8 +48,8 @@ rota: |
   Barking, Fidus tries to bite the wheels of the cart.
 spatium: |
   Inter duōs currūs certantēs spatium angustum erat.
-  Zwischen den beiden wetteifernden Wagen war ein enger Raum.
-  There was a narrow space between the two competing chariots.
+  Der Raum zwischen den beiden wetteifernden Wagen war eng.
+  The space between the two competing chariots was narrow.
 sextus: |
   Hōrā sextā servī(servus) in agrīs labōrantēs umbram dēsīderant.
   Zur sechsten Stunde sehnen sich die Sklaven, die auf den Feldern arbeiten, nach Schatten.

@@ -1,13 +1,10 @@
 title: In circō | Das Wagenrennen | The chariot race
+laterWords: [meta]
 glosses:
   mappa:
     noun: mappa, mappae f.
     de: Tuch (als Startsignal)
     en: cloth (as a starting signal)
-  meta:
-    noun: mēta, mētae f.
-    de: Wendesäule
-    en: turning post
 sentences: |
   Hodiē Mārcus et Iūlia cum(cum-with) patre in circum(circus) veniunt, ubi(ubi) spectātōrēs(nom) frequentēs(nom m) iam cōnsēdērunt.
   Heute kommen Marcus und Julia mit ihrem Vater in den Zirkus, wo die Zuschauer schon zahlreich Platz genommen haben.

@@ -117,7 +117,7 @@ adicere:
   en: add | add to, attach, throw to, throw towards
 qua:
   adv: quā
-  de: wo, auf welchem Weg | wie, wo entlang, auf welchem Wege, wohin, soweit
+  de: wo, auf welchem Weg | wie, wo entlang, auf welchem Wege, soweit
   en: where, by which way | which way, by what way, by which route, by what route, how, as far as
 obscurus:
   adj: obscūrus, obscūra, obscūrum

@@ -81,7 +81,7 @@
 5: |
   [S Rēx] {pc [O necem] [V timēns]} [A in locō occultō] [V dormiēbat].
   Weil der König seine Ermordung fürchtete, schlief er an einem verborgenen Ort.
-  Because he feared murder, the king used to sleep in a hidden place.
+  Because he feared being murdered, the king used to sleep in a hidden place.
   not: timentem, timentēs, nece
 
   [S Māter] [D fīliō] {pc [A iterum] [V peccantī]} [C tamen] [V ignōscit].

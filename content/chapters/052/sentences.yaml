@@ -1,6 +1,6 @@
 1: |
   {abs [S Portā] [V frāctā]} [S gladiātōrēs] [V ērūpērunt].
-  Nachdem das Tor aufgebrochen worden war, brachen die Gladiatoren aus.
+  Nachdem das Tor zertrümmert worden war, brachen die Gladiatoren aus.
   After the gate had been smashed, the gladiators broke out.
   not: frāctō, porta, frāctī
 

@@ -1,4 +1,5 @@
 title: Spartacus | Spartacus | Spartacus
+laterWords: [vitis]
 glosses:
   culter:
     noun: culter, cultrī m.
@@ -8,10 +9,6 @@ glosses:
     noun: scālae, scālārum f.
     de: Leiter, Leitern
     en: ladder, ladders
-  vitis:
-    noun: vītis, vītis f.
-    de: Weinrebe
-    en: vine
 sentences: |
   Spartacus, vir fortis(nom m) ē Thrāciā in servitūtem abductus, Capuae(loc) in lūdō gladiātōrum tenēbātur.
   Spartacus, ein tapferer Mann, der aus Thrakien in die Sklaverei verschleppt worden war, wurde in Capua in einer Gladiatorenschule festgehalten.
@@ -59,7 +56,7 @@ sentences: |
 
   Fortiter pugnāns(nom m) cecidit; exercitū eius(m) fūsō(abl m) Crassus sex mīlia(acc) captīvōrum in crucem sustulit.
   Tapfer kämpfend fiel er; nachdem sein Heer geschlagen worden war, ließ Crassus sechstausend Gefangene ans Kreuz schlagen.
-  He fell fighting bravely; after his army had been routed, Crassus put six thousand prisoners on the cross.
+  He fell fighting bravely; after his army had been routed, Crassus had six thousand prisoners crucified.
 
   Corpus(nom) Spartacī numquam inventum est, sed nōmen(nom) eius(m) adhūc vīvit.
   Der Leichnam des Spartacus wurde nie gefunden, aber sein Name lebt noch immer.

@@ -1,13 +1,5 @@
 title: Archimēdēs | Archimedes | Archimedes
-glosses:
-  ferreus:
-    adj: ferreus, ferrea, ferreum
-    de: eisern
-    en: (made of) iron
-  festus:
-    adj: fēstus, fēsta, fēstum; noComparison
-    de: festlich, Fest-
-    en: festive, festival
+laterWords: [ferreus, festus]
 sentences: |
   Rōmānīs(abl m) Syrācūsās terrā marīque(abl) oppugnantibus(abl m) ūnus senex urbem diū dēfendit(perf): Archimēdēs(nom), vir doctus(doctus).
   Als die Römer Syrakus zu Lande und zu Wasser angriffen, verteidigte ein einziger alter Mann die Stadt lange Zeit: Archimedes, ein gelehrter Mann.
@@ -39,7 +31,7 @@ sentences: |
 
   Mārcellus, quī(qui sg) dē scientiā Archimēdis multa(acc) audīverat, eum laedī vetuit.
   Marcellus, der viel über das Wissen des Archimedes gehört hatte, verbot, ihm etwas anzutun.
-  Marcellus, who had heard a great deal about Archimedes' knowledge, forbade him to be harmed.
+  Marcellus, who had heard a great deal about Archimedes' knowledge, gave orders that he was not to be harmed.
 
   Mīlitibus(abl) domōs dīripientibus(abl m) senex, perīculī ignārus, figūrās in pulvere dēscrībēbat.
   Während die Soldaten die Häuser plünderten, zeichnete der alte Mann, ohne von der Gefahr zu wissen, Figuren in den Sand.

@@ -57,7 +57,7 @@
 
     Cornēliā invītā(invitus) Fīdus in lectō dormit.
     Gegen Cornelias Willen schläft Fidus im Bett.
-    Against Cornelia's wishes, Fidus sleeps on the bed.
+    Against Cornelia's wishes, Fidus sleeps in the bed.
 
     Hannibale vīvō(vivus) Rōmānī numquam sine(sine) metū erant.
     Zu Hannibals Lebzeiten waren die Römer nie ohne Furcht.

@@ -105,7 +105,7 @@
   not: īnfēstus, Neptūnum, īnfēstā
 
   {abs [S Cicerōne] [P cōnsule(consul)]} [S senātus] [O hostēs domesticōs] [V timēbat].
-  Unter Ciceros Konsulat fürchtete der Senat einheimische Feinde.
+  Unter Ciceros Konsulat fürchtete der Senat Feinde im eigenen Land.
   In Cicero's consulship the senate feared domestic enemies.
   not: Cicerōnis, cōnsul, cōnsulibus
 

@@ -29,8 +29,8 @@ sentences: |
   On the next day Hannibal placed many elephants in front of his battle line.
 
   Scīpiō autem, quī(qui sg) hoc(acc) prōspexerat, spatiīs(abl) inter ōrdinēs relictīs(abl n) peditēs(acc) īnstrūxit.
-  Scipio aber, der das vorhergesehen hatte, ließ zwischen den Abteilungen Zwischenräume frei und stellte so seine Fußsoldaten auf.
-  But Scipio, who had foreseen this, drew up his foot soldiers with spaces left between the companies.
+  Scipio aber, der das vorhergesehen hatte, ließ zwischen den Reihen Zwischenräume frei und stellte so seine Fußsoldaten auf.
+  But Scipio, who had foreseen this, drew up his foot soldiers with spaces left between the ranks.
 
   Tubīs(abl) Rōmānōrum(m) canentibus(abl f) elephantī(nom) perterritī sunt: pars per illa spatia(acc) cucurrit, pars in equitēs Poenōrum ruit(perf).
   Als die Trompeten der Römer ertönten, wurden die Elefanten in Schrecken versetzt: Ein Teil lief durch jene Zwischenräume, ein Teil stürzte sich auf die Reiter der Punier.

@@ -51,7 +51,7 @@ sentences: |
 
   Tum lupus sē(acc sg) convertit(perf): "Tū cēnīs(abl) tuīs(abl f) gaudē! Ego līber(nom) esse mālō(malle) quam(quam) pinguis(nom m)."
   Da wandte sich der Wolf um: "Freu du dich an deinen Mahlzeiten! Ich will lieber frei sein als fett."
-  Then the wolf turned round: "You enjoy your dinners! I prefer to be free rather than fat."
+  Then the wolf turned round: "Enjoy your dinners yourself! I prefer to be free rather than fat."
 
   Quibus(qui abl n) verbīs(abl) dictīs(dicere abl n) ē cōnspectū canis(canis gen) in silvās recessit.
   Nach diesen Worten zog er sich aus dem Blickfeld des Hundes in die Wälder zurück.
