@@ -104,7 +104,7 @@ peregrinus: |
   In the harbour we hear many foreign languages.
 misericordia: |
   Puella misericordiā commōta senī pauperī cibum suum dedit.
-  Von Mitleid bewegt gab das Mädchen dem armen alten Mann sein eigenes Essen.
+  Von Mitleid bewegt gab das Mädchen sein eigenes Essen dem armen alten Mann.
   Moved by pity, the girl gave her own food to the poor old man.
 tolerare: |
   Hannibal ipse cum(cum-with) mīlitibus famem et labōrēs tolerābat.

@@ -20,7 +20,7 @@
   not: istī mercātōrī, eundem dolum, eiusdem dolī
 3: |
   [S Nūntius] [O ānulum] [D rēgīnae ipsī] [V dedit].
-  Der Bote gab den Ring der Königin selbst.
+  Der Bote gab der Königin selbst den Ring.
   The messenger gave the ring to the queen herself.
   not: rēgīnam ipsam, rēgīnīs ipsīs, ānulō
 

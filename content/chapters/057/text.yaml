@@ -42,7 +42,7 @@ sentences: |
 
   Hunc servus peregrīnī(gen m) līberāvit, quod(quod-because) eum dominum suum(acc m) esse(esse) putābat.
   Ihn befreite der Sklave des Fremden, weil er glaubte, er sei sein Herr.
-  The stranger's slave set him free, because he thought that he was his own master.
+  The stranger's slave set him free, because he thought that the man was his master.
 
   Tandem ambō(nom m) geminī(nom) in eundem locum vēnērunt, et servus clāmāvit: "Ō dī(voc) immortālēs(voc m)! Eadem(nom f) est faciēs(facies nom sg), eadem(nom f) vōx, idem(nom) nōmen(nom)!"
   Endlich kamen beide Zwillinge an denselben Ort, und der Sklave rief: "O ihr unsterblichen Götter! Es ist dasselbe Gesicht, dieselbe Stimme, derselbe Name!"

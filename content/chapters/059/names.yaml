@@ -14,7 +14,7 @@ Tiberius:
   name: Tiberius, Tiberiī m.
   de: Tiberius
 Gaius:
-  name: Gāius, Gāī m.
+  name: Gāius, Gāiī m.
   de: Gaius
 Gracchus:
   name: Gracchus, Gracchī m.; hasPlural

@@ -1,4 +1,5 @@
 title: Ōrnāmenta Cornēliae | Cornelias Schmuck | Cornelia's jewels
+laterWords: [statua]
 glosses:
   hospita:
     noun: hospita, hospitae f.
@@ -8,10 +9,6 @@ glosses:
     noun: arca, arcae f.
     de: Kasten, Truhe
     en: box, chest
-  statua:
-    noun: statua, statuae f.
-    de: Statue, Standbild
-    en: statue
 sentences: |
   Cornēlia(nom), fīlia Scīpiōnis, imperātōris illūstrissimī(gen m), mātrōna nōbilissima(nom f) et doctissima(nom f) erat.
   Cornelia, die Tochter des hochberühmten Feldherrn Scipio, war eine sehr vornehme und sehr gebildete Frau.

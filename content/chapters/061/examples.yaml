@@ -101,7 +101,7 @@ merces: |
 plurimum: |
   Apud Rōmānōs mōs maiōrum(maiores) plūrimum valēbat.
   Bei den Römern galt die Sitte der Vorfahren sehr viel.
-  Among the Romans the custom of their ancestors counted for very much.
+  Among the Romans the custom of their ancestors counted for a great deal.
 concordia: |
   Concordia cīvium urbem melius(melius) dēfendit quam(quam) moenia.
   Die Eintracht der Bürger schützt eine Stadt besser als Mauern.

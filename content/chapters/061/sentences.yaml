@@ -40,7 +40,7 @@
   not: celerius, celerrima, pōmīs
 5: |
   [S Dominus fundī(fundus)] [O mercēdem] [A saepius] [I solvere] [V dēbet].
-  Der Herr des Landguts muss den Lohn öfter zahlen.
+  Der Herr des Landguts muss den Lohn häufiger zahlen.
   The owner of the farm must pay the wages more often.
   not: saepe, saepissimē, mercēde
 

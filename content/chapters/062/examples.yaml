@@ -76,7 +76,7 @@ fortitudo: |
   The bravery of one man brought safety to the whole city.
 iecur: |
   Rōmānī dīvitēs iecur ānseris libenter edēbant.
-  Reiche Römer aßen gern die Leber der Gans.
+  Reiche Römer aßen gern Gänseleber.
   Rich Romans liked to eat goose liver.
 proferre: |
   Avus ē cellā vīnum vetus prōfert.

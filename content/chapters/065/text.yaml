@@ -6,7 +6,7 @@ sentences: |
 
   Quondam Sīlēnum, comitem Bacchī, per agrōs errantem(m) benignē excēpit et ad deum(acc) redūxit.
   Einmal nahm er Silen, den Begleiter des Bacchus, freundlich auf, als dieser über die Felder irrte, und führte ihn zu dem Gott zurück.
-  Once, when Silenus, the companion of Bacchus, was wandering through the fields, he received him kindly and led him back to the god.
+  Once he kindly received Silenus, the companion of Bacchus, who was wandering through the fields, and led him back to the god.
 
   Prō hōc(n) beneficiō(abl) Bacchus rēgem mūnus(acc) ēligere iussit.
   Für diese Wohltat ließ Bacchus den König ein Geschenk auswählen.

@@ -103,9 +103,9 @@ salire: |
   Die erschrockenen Frösche springen vom Ufer ins Wasser.
   The frightened frogs jump from the bank into the water.
 figere: |
-  Haec tabula in mūrō templī fīgātur!
-  Diese Tafel soll an der Mauer des Tempels befestigt werden!
-  Let this tablet be fixed to the wall of the temple!
+  Haec tabula in iānuā templī fīgātur!
+  Diese Tafel soll an der Tür des Tempels befestigt werden!
+  Let this tablet be fixed to the door of the temple!
 ferire: |
   Mīlitēs ante pugnam scūta hastīs feriunt.
   Vor dem Kampf schlagen die Soldaten mit den Lanzen an die Schilde.

@@ -72,8 +72,8 @@ cantus:
   en: singing, song | music, melody, tune, sound, chant
 saltare:
   verb: saltāre, saltō, saltāvī, saltātum; intransitive
-  de: tanzen | springen
-  en: dance | jump
+  de: tanzen
+  en: dance
 oblectare:
   verb: oblectāre, oblectō, oblectāvī, oblectātum
   de: unterhalten, erfreuen | erheitern, vergnügen, ergötzen, amüsieren, Freude machen

@@ -65,8 +65,8 @@
   not: facimus, facerēmus, faciant
 
   [A In puppī] [V stābam], {sub [C ut] [O flūctūs] [V spectārem]}.
-  Ich stand auf dem Heck, um die Wogen zu betrachten.
-  I was standing on the stern in order to watch the waves.
+  Ich stand im Heck, um die Wogen zu betrachten.
+  I was standing in the stern in order to watch the waves.
   not: spectem, spectāre, in puppim
 
   [A In portū] [V manēmus], {sub [C nē] [A flūctibus] [V mergāmur]}.

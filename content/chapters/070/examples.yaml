@@ -1,7 +1,7 @@
 adeo: |
   Fīdus adeō gaudet, ut cauda eius quiēscere nōn possit.
   Fidus freut sich so sehr, dass sein Schwanz nicht ruhen kann.
-  Fidus is enjoying himself so much that his tail cannot keep still.
+  Fidus is so very glad that his tail cannot keep still.
 superbia: |
   Tanta erat superbia Tarquiniī, ut Rōmānī eum expellerent.
   Der Hochmut des Tarquinius war so groß, dass die Römer ihn vertrieben.
@@ -40,7 +40,7 @@ quattuordecim: |
   Augustus divided the city into fourteen districts.
 natus: |
   Venus Aenēam, nātum suum, ē multīs perīculīs ēripuit.
-  Venus rettete Äneas, ihren Sohn, aus vielen Gefahren.
+  Venus rettete Aeneas, ihren Sohn, aus vielen Gefahren.
   Venus rescued Aeneas, her son, from many dangers.
 nata: |
   Cerēs nātam adeō(adeo) dēsīderābat, ut agrōs neglegeret.

@@ -12,7 +12,7 @@ irridere:
   en: laugh at, mock | ridicule, make fun of, jeer at, deride, scoff at
 totiens:
   adv: totiēns
-  de: so oft | so viele Male, so häufig, ebenso oft, sooft
+  de: so oft | so viele Male, so häufig, ebenso oft
   en: so often, so many times | as often, that often, so frequently
 offendere:
   verb: offendere, offendō, offendī, offēnsum
