@@ -68,7 +68,7 @@ vestigium: |
   The tracks left in the snow show where the hare has fled.
 angulus: |
   Mūs in angulō culīnae latet et cāseum spectat.
-  Die Maus ist in einer Ecke der Küche versteckt und betrachtet den Käse.
+  Die Maus hält sich in einer Ecke der Küche versteckt und betrachtet den Käse.
   The mouse is hiding in a corner of the kitchen and watching the cheese.
 fodere: |
   Fīdus ubīque fodit, quia nescit, ubi(ubi) os abdiderit.

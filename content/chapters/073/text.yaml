@@ -33,14 +33,14 @@ sentences: |
   "Tell me," he said, "who you are and how I can help you!"
 
   Ille nihil(acc) respondit, sed philosophum lentē in angulum hortī(gen) dūxit; ibi repente ē cōnspectū(conspectus) abiit.
-  Jener antwortete nichts, sondern führte den Philosophen langsam in eine Ecke des Gartens; dort verschwand er plötzlich aus seinem Blick.
+  Jener antwortete nichts, sondern führte den Philosophen langsam in eine Ecke des Gartens; dort verschwand er plötzlich aus dem Blickfeld.
   The old man made no reply, but slowly led the philosopher into a corner of the garden; there he suddenly vanished from sight.
 
-  Athēnodōrus, cum(cum-when) nūllum(acc n) vestīgium(acc) vidēret, folia(acc) in eō(is m) locō posuit, ut postrīdiē scīret, ubi(ubi) senex(nom) stetisset.
+  Athēnodōrus, cum(cum-when) nūllum(acc n) vestīgium(acc) vidēret, folia(acc) in eō(is m) locō(abl) posuit, ut postrīdiē scīret, ubi(ubi) senex(nom) stetisset.
   Weil Athenodorus keine Spur sah, legte er Blätter auf diese Stelle, um am nächsten Tag zu wissen, wo der Alte gestanden hatte.
   Since Athenodorus saw no footprint, he put leaves on that spot, so that the next day he would know where the old man had stood.
 
-  Māne magistrātibus(dat) nārrāvit, quid vīdisset, eōsque monuit, ut servōs ibi fodere iubērent.
+  Māne magistrātibus(dat) nārrāvit, quid(acc) vīdisset, eōsque monuit, ut servōs ibi fodere iubērent.
   Am Morgen erzählte er den Beamten, was er gesehen hatte, und forderte sie auf, dort Sklaven graben zu lassen.
   In the morning he told the magistrates what he had seen, and advised them to order slaves to dig there.
 

@@ -89,7 +89,7 @@ imitari: |
 morari: |
   Cicerō in vīllā suā prope Formiās libenter morābātur.
   Cicero hielt sich gern in seinem Landhaus bei Formiae auf.
-  Cicero liked to linger at his country house near Formiae.
+  Cicero liked to stay at his country house near Formiae.
 fera: |
   Ferae ignem timent neque castrīs appropinquant.
   Die wilden Tiere fürchten das Feuer und nähern sich dem Lager nicht.

@@ -24,12 +24,12 @@ sentences: |
   Doch Arachne sagte: "Ich fürchte Minerva nicht, aber ich frage mich, warum sie so lange zögert."
   But Arachne said, "I do not fear Minerva, but I wonder why she is delaying so long."
 
-  "Adsum!" exclāmāvit dea(nom) et vēram faciem ostendit(perf); nymphae(nom) genua(acc) flexērunt, sōla(nom f) Arachnē(nom) territa(nom f) nōn est.
+  "Adsum!" exclāmāvit dea(nom) et vēram faciem ostendit(perf); nymphae(nom) genua(acc) flexērunt, sōla(nom f) Arachnē(nom) nōn territa(nom f) est.
   "Ich bin da!", rief die Göttin und zeigte ihre wahre Gestalt; die Nymphen beugten die Knie, nur Arachne ließ sich nicht erschrecken.
   "I am here!" cried the goddess, and showed her true form; the nymphs bent their knees, and Arachne alone was not frightened.
 
   Statim ambae texere incēpērunt: in opere Minervae(gen) maiestās(nom) deōrum appārēbat, in opere puellae(gen) dolī(nom) et vitia(nom) eōrum(m).
-  Sofort begannen beide zu weben: In Minervas Werk zeigte sich die Erhabenheit der Götter, im Werk des Mädchens zeigten sich ihre Listen und Fehler.
+  Sofort begannen beide zu weben: In Minervas Werk zeigte sich die Erhabenheit der Götter, im Werk des Mädchens zeigten sich deren Listen und Fehler.
   At once they both began to weave: in Minerva's work appeared the majesty of the gods, and in the girl's work their tricks and faults.
 
   Dea(nom) opus(acc) puellae(gen) diū intuita(nom f) est; errōrem invenīre cōnābātur, sed nūllum(m) invēnit.

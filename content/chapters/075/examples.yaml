@@ -56,8 +56,8 @@ colonia: |
   The Greeks founded many colonies in Sicily.
 ortus: |
   Agricolae ante ortum sōlis in agrōs proficīscuntur.
-  Die Bauern brechen vor dem Aufgang der Sonne zu den Feldern auf.
-  The farmers set out for the fields before the rising of the sun.
+  Die Bauern brechen vor Sonnenaufgang zu den Feldern auf.
+  The farmers set out for the fields before sunrise.
 nasci: |
   Minerva ē capite Iovis nāta est.
   Minerva wurde aus dem Kopf Jupiters geboren.
@@ -92,7 +92,7 @@ niti: |
   The grandfather leans on his grandson's shoulder as he walks.
 equester: |
   Hannibal Rōmānōs proeliō equestrī vīcit.
-  Hannibal besiegte die Römer in einem Gefecht der Reiterei.
+  Hannibal besiegte die Römer in einem Reitergefecht.
   Hannibal defeated the Romans in a cavalry battle.
 partim: |
   Iter partim nāve, partim pedibus fēcimus.
@@ -108,7 +108,7 @@ irasci: |
   The teacher gets angry if the pupils talk to each other.
 pendere-hang: |
   Vulpēs ūvam, quae(qui) ex altō(altus) rāmō pendet, frūstrā petit.
-  Der Fuchs schnappt vergeblich nach der Traube, die an einem hohen Zweig hängt.
+  Der Fuchs versucht vergeblich, die Traube zu erreichen, die an einem hohen Zweig hängt.
   The fox tries in vain to get the bunch of grapes that hangs from a high branch.
 imminere: |
   Trōiānī nesciēbant, quantum(quantus) perīculum urbī imminēret.

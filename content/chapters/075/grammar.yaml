@@ -50,7 +50,7 @@
 - topic: syntax
   title: Objekte im Ablativ | Verbs that take the ablative
   de: |
-    Fünf Deponentien haben ihr **Objekt im Ablativ**, nicht im Akkusativ:
+    Einige Deponentien haben ihr **Objekt im Ablativ**, nicht im Akkusativ, vor allem diese fünf:
 
     - *ūtī* – benutzen: *gladiō ūtor*
     - *fruī* – genießen: *ōtiō fruor*
@@ -64,7 +64,7 @@
 
     *Potīrī* kommt auch mit dem **Genitiv** vor, besonders in *rērum potīrī* – die Macht ergreifen. Bei *oblīvīscī* stehen Personen gewöhnlich im Genitiv, Sachen im Genitiv oder Akkusativ.
   en: |
-    Five deponent verbs have their **object in the ablative** instead of the accusative:
+    A few deponent verbs have their **object in the ablative** instead of the accusative, above all these five:
 
     - *ūtī*, use: *gladiō ūtor*
     - *fruī*, enjoy: *ōtiō fruor*

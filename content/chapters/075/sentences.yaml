@@ -49,7 +49,7 @@
   The birds feed partly on seeds and partly on fruit.
   not: vēscitur, vēscimur, avium
 6: |
-  [S Convīva] [O ēnsis] [V oblītus est], {rel [S quī] [A suprā caput] [V pendēbat]}.
+  [S Convīva] [O ēnsis(gen)] [V oblītus est], {rel [S quī] [A suprā caput] [V pendēbat]}.
   Der Gast vergaß das Schwert, das über seinem Kopf hing.
   The guest forgot the sword that was hanging above his head.
   not: ēnse, oblīta sunt, quod

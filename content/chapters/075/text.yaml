@@ -29,7 +29,7 @@ sentences: |
   Die Diener erfüllten sorgfältig ihre Pflichten; Damokles aß die besten Speisen und glaubte, überglücklich zu sein.
   The attendants were carefully performing their duties; Damocles was eating the best food and thought that he was supremely happy.
 
-  Sed forte(forte) oculōs sustulit: suprā caput eius(m) ēnsis(nom) ex ūnā(unus) saetā pendēbat!
+  Sed forte(forte) oculōs sustulit: suprā caput(acc) eius(m) ēnsis(nom) ex ūnā(unus) saetā pendēbat!
   Doch zufällig hob er die Augen: Über seinem Kopf hing ein Schwert an einem einzigen Pferdehaar!
   But by chance he raised his eyes: above his head a sword was hanging by a single horsehair!
 

@@ -32,9 +32,9 @@
     Julia hat sich über das Geschenk des Großvaters sehr gefreut.
     Julia was very pleased with her grandfather's present.
 
-    Fīdus ante iānuam iacēbat, sīcut semper solitus erat.
-    Fidus lag vor der Tür, wie er es immer gewohnt gewesen war.
-    Fidus was lying in front of the door, as he had always been accustomed to do.
+    Fīdus, quī cāseum rapere ausus erat, in hortum fūgit.
+    Fidus, der es gewagt hatte, den Käse zu rauben, floh in den Garten.
+    Fidus, who had dared to snatch the cheese, fled into the garden.
 
     Semper tibi cōnfīsus sum et semper cōnfīdam.
     Ich habe dir immer vertraut und werde dir immer vertrauen.

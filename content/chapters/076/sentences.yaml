@@ -12,7 +12,7 @@
   [S Vīcīnus] {pc [O pallium cruentum] [V cōnspicātus]} [V exclāmāvit].
   Als der Nachbar den blutigen Mantel erblickt hatte, schrie er auf.
   Having caught sight of the bloodstained cloak, the neighbour cried out.
-  not: cōnspicātum, cōnspicātō, palliō cruentō
+  not: cōnspicātum, cōnspicātī, palliō cruentō
 
   [S Pāstōrēs] {pc {aci [S lupum] [V adesse]} [V ratī(reri)]} [V fūgērunt].
   In der Meinung, der Wolf sei da, flohen die Hirten.
@@ -25,8 +25,8 @@
   not: ingressum, ingressus, fīlium
 
   [S Avus] [O nepōtēs laetantēs] [V complexus est].
-  Der Großvater umarmte die sich freuenden Enkel.
-  The grandfather embraced his rejoicing grandsons.
+  Der Großvater umarmte seine Enkel, die sich freuten.
+  The grandfather embraced his grandsons, who were rejoicing.
   not: nepōtibus laetantibus, complexī sunt, complectētur
 4: |
   {abs [S Lūnā] [V ortā]} [S puella] [A ad sepulcrum] [V prōgressa est].
@@ -52,7 +52,7 @@
   [S Fīdus] [O dominum] [A in praedium] [I comitārī] [V solitus est].
   Fidus pflegte seinen Herrn auf das Landgut zu begleiten.
   Fidus was accustomed to accompany his master to the estate.
-  not: comitāre, solitī sunt, dominō
+  not: comitātur, solitī sunt, dominō
 
   [S Anus] {pc [O notam] [V cōnspicāta]} [O Ulixem] [V amplexa est].
   Als die alte Frau das Merkmal erblickt hatte, umarmte sie Odysseus.

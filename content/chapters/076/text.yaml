@@ -5,7 +5,7 @@ glosses:
     de: Löwin
     en: lioness
 sentences: |
-  Pȳramus et Thisbē(nom), quī(pl) Babylōne in domibus vīcīnīs(abl f) habitābant, inter sē(pl) amābant, sed patrēs(nom) nūptiās vetuerant.
+  Pȳramus et Thisbē(nom), quī(pl) Babylōne(loc) in domibus vīcīnīs(abl f) habitābant, inter sē(pl) amābant, sed patrēs(nom) nūptiās vetuerant.
   Pyramus und Thisbe, die in Babylon in benachbarten Häusern wohnten, liebten einander, doch ihre Väter hatten die Hochzeit verboten.
   Pyramus and Thisbe, who lived in neighbouring houses in Babylon, loved each other, but their fathers had forbidden the marriage.
 
@@ -13,7 +13,7 @@ sentences: |
   Deshalb pflegten sie sich heimlich durch einen Riss in der Wand zu unterhalten.
   And so they used to talk secretly through a crack in the wall.
 
-  Tandem, tenebrīs cōnfīsī(nom), noctū ex urbe fugere et ad sepulcrum Ninī rēgis convenīre cōnstituērunt.
+  Tandem, tenebrīs(abl) cōnfīsī(nom), noctū ex urbe fugere et ad sepulcrum Ninī rēgis convenīre cōnstituērunt.
   Schließlich beschlossen sie im Vertrauen auf die Dunkelheit, nachts aus der Stadt zu fliehen und sich am Grabmal des Königs Ninus zu treffen.
   At last, trusting in the darkness, they decided to flee from the city by night and meet at the tomb of King Ninus.
 
@@ -49,7 +49,7 @@ sentences: |
   Sie umarmte den Freund und weinte lange; schließlich begleitete sie ihn auch im Tod.
   Embracing her beloved, she wept for a long time; in the end she accompanied him even in death.
 
-  Parentēs(parens nom), sērō(sero) errōrem suum(acc m) fassī(nom), ambōs in ūnō(n) sepulcrō posuērunt.
+  Parentēs(parens nom), sērō(sero) errōrem suum(acc m) fassī(nom), ambōs in ūnō(n) sepulcrō(abl) posuērunt.
   Die Eltern, die ihren Irrtum zu spät eingestanden hatten, legten beide in ein einziges Grab.
   Their parents, having admitted their mistake too late, laid them both in one tomb.
 

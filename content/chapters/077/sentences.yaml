@@ -4,10 +4,10 @@
   The people elect a merciful man consul.
   not: cōnsul, cōnsulī, creātur
 
-  [S Amīcus tuus] [P collēga meus] [V fīet(fieri)].
-  Dein Freund wird mein Amtskollege werden.
-  Your friend will become my colleague.
-  not: collēgam meum, fīēbat, faciet
+  [A Mox] [P collēga meus] [V fīēs(fieri)].
+  Bald wirst du mein Amtskollege werden.
+  You will soon become my colleague.
+  not: collēgam meum, fīēbās, fīet
 2: |
   [S Patruus] [P victor] [V dēclārātus est].
   Der Onkel ist zum Sieger erklärt worden.
@@ -29,10 +29,10 @@
   While hunting in the woods, the nymph became tired.
   not: fessam, fēcit, vēnantem
 4: |
-  [S Brachia tenera] [P rāmī] [V fīunt(fieri)].
-  Die zarten Arme werden zu Zweigen.
-  The tender arms become branches.
-  not: rāmōs, rāmīs, faciunt
+  [S Brachia tenera nymphae(gen)] [P dūra] [V fīunt(fieri)].
+  Die zarten Arme der Nymphe werden hart.
+  The nymph's tender arms become hard.
+  not: dūrae, dūrīs, faciunt
 
   [S Rādīcēs laurī] [A paulātim] [P longiōrēs] [V fīēbant(fieri)].
   Die Wurzeln des Lorbeerbaums wurden allmählich länger.

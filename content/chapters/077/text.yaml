@@ -26,7 +26,7 @@ sentences: |
 
   Deum(acc) amor(amor nom) celerem(m) faciēbat, nympham timor(nom).
   Den Gott machte die Liebe schnell, die Nymphe die Angst.
-  Love made the god swift, and fear the nymph.
+  Love made the god swift; fear made the nymph swift.
 
   Paulātim tamen gradūs(nom) puellae(gen) lentiōrēs(nom m) fīēbant(fieri), et Apollō(nom) eam(is) iam paene assecūtus erat.
   Allmählich jedoch wurden die Schritte des Mädchens langsamer, und Apollo hatte sie schon fast eingeholt.

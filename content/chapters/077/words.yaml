@@ -74,6 +74,17 @@ brachium:
   noun: brachium, brachiī n.
   de: Arm, Unterarm
   en: arm, forearm
+  overrides:
+    nom sg: brachium, bracchium
+    gen sg: brachiī, bracchiī
+    dat sg: brachiō, bracchiō
+    acc sg: brachium, bracchium
+    abl sg: brachiō, bracchiō
+    nom pl: brachia, bracchia
+    gen pl: brachiōrum, bracchiōrum
+    dat pl: brachiīs, bracchiīs
+    acc pl: brachia, bracchia
+    abl pl: brachiīs, bracchiīs
 tener:
   adj: tener, tenera, tenerum
   de: zart, jung | weich, fein, zärtlich, jugendlich, empfindlich

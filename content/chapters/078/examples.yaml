@@ -69,7 +69,7 @@ summa: |
 mentiri: |
   Pāstōrī, quī bis mentītus erat, nēmō iam crēdēbat.
   Dem Hirten, der zweimal gelogen hatte, glaubte niemand mehr.
-  Nobody any longer believed the shepherd who had lied twice.
+  Nobody now believed the shepherd who had lied twice.
 opinari: |
   Quīdam opīnantur in lūnā quoque hominēs habitāre.
   Einige vermuten, dass auch auf dem Mond Menschen wohnen.

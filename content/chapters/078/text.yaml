@@ -20,7 +20,7 @@ sentences: |
   Unterwegs prahlte er immer wieder: "Niemand schreibt mehr Verse als ich, niemand tanzt besser!"
   On the way he boasted again and again, "Nobody writes more verses than I do, and nobody dances better!"
 
-  Dēnique fassus est, quid vellet: "Sī mē(acc) Maecēnātī, patrōnō(dat) tuō(dat m), commendāveris, ego quoque aliquid(acc) prō tē faciam(fut)."
+  Dēnique fassus est, quid(acc) vellet: "Sī mē(acc) Maecēnātī, patrōnō(dat) tuō(dat m), commendāveris(futp), ego quoque aliquid(acc) prō tē faciam(fut)."
   Schließlich gestand er, was er wollte: "Wenn du mich deinem Gönner Maecenas empfiehlst, werde auch ich etwas für dich tun."
   Finally he admitted what he wanted: "If you recommend me to your patron Maecenas, I shall do something for you too."
 

@@ -5,7 +5,7 @@ syntax: false
 drills:
   - quisque sg
   - uterque+consul uterque+ripa uterque+oppidum uterque+manus uterque+frater sg
-  - quisquam m
+  - quisquam m gen/dat/acc
   - quicumque
   - quivis sg
   - nemo/uterque dat/acc sg

@@ -41,7 +41,7 @@
 5: |
   [S Quīvīs] [O hoc carmen] [I recitāre] [V potest].
   Jeder Beliebige kann dieses Gedicht vorlesen.
-  Anyone you like can read this poem aloud.
+  Anyone at all can read this poem aloud.
   not: quemvīs, cuivīs, recitārī
 
   [S Avārus] [V emit], {rel [S quodcumque] [P vīle] [V est]}.

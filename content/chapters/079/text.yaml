@@ -20,7 +20,7 @@ sentences: |
   "Gib mir drei Tage, damit ich für meine Familie sorge; Damon wird bis zu meiner Rückkehr Geisel sein."
   "Give me three days to provide for my family; Damon will be a hostage until my return."
 
-  "Ī, quōcumque(quocumque) vīs(velle)", respondit(perf) tyrannus, "sed nisi tertiō(abl m) diē redieris, amīcus prō tē moriētur."
+  "Ī, quōcumque(quocumque) vīs(velle)", respondit(perf) tyrannus, "sed nisi tertiō(abl m) diē redieris(futp), amīcus prō tē moriētur."
   "Geh, wohin auch immer du willst", antwortete der Tyrann, "aber wenn du nicht am dritten Tag zurückkehrst, wird dein Freund für dich sterben."
   "Go wherever you want," replied the tyrant, "but unless you return on the third day, your friend will die in your place."
 

@@ -8,7 +8,7 @@ sentences: |
   Doch die Piraten, die damals auf dem ganzen Meer herrschten, griffen das Schiff an und nahmen ihn gefangen.
   But the pirates, who at that time ruled over the whole sea, attacked the ship and captured him.
 
-  Quī(pl) cum(cum-when) vīgintī talenta(acc) poscerent, Caesar(nom) rīsit: "Adeōne(adeo) vīlis(nom m) sum? Nescītis, quem(quis) cēperītis; quīnquāgintā vōbīs(dat) polliceor!"
+  Quī(pl) cum(cum-when) vīgintī talenta(acc) poscerent, Caesar(nom) rīsit: "Adeōne(adeo) vīlis(nom m) sum? Nescītis, quem(quis) cēperītis(subj); quīnquāgintā vōbīs(dat) polliceor!"
   Als sie zwanzig Talente forderten, lachte Caesar: "Bin ich so billig? Ihr wisst nicht, wen ihr gefangen habt; ich verspreche euch fünfzig!"
   When they demanded twenty talents, Caesar laughed: "Am I so cheap? You do not know whom you have captured; I promise you fifty!"
 
@@ -24,9 +24,9 @@ sentences: |
   Er verfasste auch Gedichte und las den Piraten alles vor, was er geschrieben hatte.
   He also composed poems, and read aloud to the pirates whatever he had written.
 
-  Quīcumque(sg) versūs(versus acc) nōn admīrābātur, ab eō(is m) barbarus nōminābātur.
-  Jeder, der die Verse nicht bewunderte, wurde von ihm Barbar genannt.
-  Whoever did not admire the verses was called a barbarian by him.
+  Quīcumque(sg) versūs(versus acc) nōn admīrābātur, ā Caesare barbarus nōminābātur.
+  Jeder, der die Verse nicht bewunderte, wurde von Caesar Barbar genannt.
+  Whoever did not admire the verses was called a barbarian by Caesar.
 
   Etiam minārī ausus est: "Aliquandō revertar(fut), et suam quisque poenam patiētur!"
   Er wagte sogar zu drohen: "Eines Tages werde ich zurückkehren, und jeder wird seine Strafe erleiden!"
