@@ -27,7 +27,7 @@ test("keeps the wording and updates its values across renders", () => {
   const { result, rerender } = renderRunMessage();
   rerender({ runLength: 5, occurrenceKey: 0 });
 
-  expect(result.current).toMatchObject({ headline: "Macte!", body: "5 right in a row!" });
+  expect(result.current).toMatchObject({ headline: "Pulchrē!", body: "5 right in a row!" });
 });
 
 test("changes the wording with the occurrence key", () => {

@@ -34,7 +34,7 @@ describe.each(["de", "en"])("the %s catalogue", (language) => {
 
 test.each([
   ["reviewsDue", { count: 1 }, "One review is due. Let’s fetch it."],
-  ["newRank", { rank: "tiro" }, "Your new rank is Tiro. I’ve dressed for it."],
+  ["newRank", { rank: "tiro" }, "Your new rank is Tīrō. I’ve dressed for it."],
   ["bossLost", { skill: "form" }, "Don’t lose heart. Let’s practise the forms and come back."],
 ])("interpolates the values of %s", (situation, messageValues, expected) => {
   expect(

@@ -12,9 +12,9 @@ export const common = {
   tabs: { index: "Weg", review: "Training", words: "Wörter", league: "Liga", profile: "Profil" },
   ranks: {
     discipulus: "Discipulus",
-    tiro: "Tiro",
-    miles: "Miles",
-    centurio: "Centurio",
+    tiro: "Tīrō",
+    miles: "Mīles",
+    centurio: "Centuriō",
     magister: "Magister",
   },
   loadError: {

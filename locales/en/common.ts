@@ -12,9 +12,9 @@ export const common = {
   tabs: { index: "Path", review: "Review", words: "Words", league: "League", profile: "Profile" },
   ranks: {
     discipulus: "Discipulus",
-    tiro: "Tiro",
-    miles: "Miles",
-    centurio: "Centurio",
+    tiro: "Tīrō",
+    miles: "Mīles",
+    centurio: "Centuriō",
     magister: "Magister",
   },
   loadError: {

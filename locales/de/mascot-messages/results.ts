@@ -32,7 +32,7 @@ export const resultMessages = {
       body: "Dein neuer Rang ist $t(common.ranks.{{rank}}). Ich habe mich passend angezogen.",
     },
     {
-      headline: "Macte virtūte!",
+      headline: "Ad maiōra!",
       body: "Du hast den Rang $t(common.ranks.{{rank}}) erreicht. Wie sehe ich aus?",
     },
     {

@@ -67,14 +67,14 @@ export const sessionMessages = {
     { headline: "Ita est!", body: "Du hast die Fährte aufgenommen." },
   ],
   correctRun: [
-    { headline: "Macte!", body: "{{count}} richtige in Folge!" },
+    { headline: "Pulchrē!", body: "{{count}} richtige in Folge!" },
     { headline: "Mīrābile!", body: "{{count}} in Folge. Ich komme kaum hinterher!" },
     { headline: "Ēgregiē!", body: "Schon {{count}} ohne Stolpern." },
   ],
   nearMiss: [
     { headline: "Paene! Fast.", body: "Du warst ganz nah dran." },
     { headline: "Prope! Knapp.", body: "Sieh dir die Form noch einmal an." },
-    { headline: "Ferē! Beinahe.", body: "Du bist auf der richtigen Fährte." },
+    { headline: "Paulum abest! Beinahe.", body: "Du bist auf der richtigen Fährte." },
   ],
   incorrect: [
     { headline: "Ēheu! Nicht ganz.", body: "Sehen wir es uns zusammen an." },

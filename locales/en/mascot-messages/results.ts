@@ -29,7 +29,7 @@ export const resultMessages = {
       body: "Your new rank is $t(common.ranks.{{rank}}). I’ve dressed for it.",
     },
     {
-      headline: "Macte virtūte!",
+      headline: "Ad maiōra!",
       body: "You’ve risen to $t(common.ranks.{{rank}}). How do I look?",
     },
     {
@@ -47,7 +47,7 @@ export const resultMessages = {
     { headline: "Cōnstanter!", body: "That’s your goal {{count}} days running." },
     {
       headline: "Gutta cavat lapidem!",
-      body: "Drop by drop wears the stone: a streak of {{count}} days.",
+      body: "Dripping water hollows stone: a streak of {{count}} days.",
     },
   ],
   goalReached: [

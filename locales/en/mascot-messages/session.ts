@@ -56,14 +56,14 @@ export const sessionMessages = {
     { headline: "Ita est!", body: "You picked up the scent." },
   ],
   correctRun: [
-    { headline: "Macte!", body: "{{count}} right in a row!" },
+    { headline: "Pulchrē!", body: "{{count}} right in a row!" },
     { headline: "Mīrābile!", body: "{{count}} in a row. I can hardly keep up!" },
     { headline: "Ēgregiē!", body: "That makes {{count}} without a stumble." },
   ],
   nearMiss: [
     { headline: "Paene! Almost.", body: "You were very close." },
     { headline: "Prope! Close.", body: "Look at the form once more." },
-    { headline: "Ferē! Nearly.", body: "You’re on the right trail." },
+    { headline: "Paulum abest! Nearly.", body: "You’re on the right trail." },
   ],
   incorrect: [
     { headline: "Ēheu! Not quite.", body: "Let’s look at it together." },
