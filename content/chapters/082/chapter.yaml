@@ -1,6 +1,7 @@
-title: Dēmosthenēs
+title: Ars dīcendī
 topic: Gerundium | Gerund
-complete: false
+complete: true
 syntax: false
 drills:
-  - verb gerund
+  - pronuntiare/meditari/corrigere/exaudire/peragere/pascere gerund gen/acc/abl
+  - dicere/docere/ridere/fugere/facere/ire/loqui/natare/dormire/hortari gerund gen/acc/abl
