@@ -1,6 +1,8 @@
-title: Aquae Rōmae
+title: Aqua Appia
 topic: Gerundivum | Gerundive
-complete: false
+complete: true
 syntax: false
 drills:
-  - verb gerundive
+  - reficere+navis construere+aquaeductus haurire+aqua distribuere+donum administrare+provincia tingere+toga colere+arvum reficere+balneum gerundive gen/acc/abl
+  - reficere/construere/haurire/perducere/distribuere/locare/administrare/tingere gerundive gen/acc/abl
+  - capere+urbs legere+epistula videre+amicus munire+via transire+amnis adipisci+palma gerundive gen/acc/abl
