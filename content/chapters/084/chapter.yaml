@@ -1,6 +1,7 @@
 title: Catō
 topic: Gerundivum mit esse | Gerundive of obligation
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb gerundive nom/acc
+  - evertere+oppidum carpere+ficus expetere+pax submittere+vox reficere+curia laudare+poeta legere+liber-book gerundive nom
+  - evertere/expetere/submittere/implicare/delere/facere/audire gerundive nom/acc

@@ -126,6 +126,7 @@ effigies:
   noun: effigiēs, effigiēī f.
   de: Bildnis, Abbild | Bild, Ebenbild, Statue, Nachbildung, Porträt, Gestalt, Standbild
   en: likeness, image | portrait, statue, effigy, copy, representation, figure
+  overrides: {nom pl: effigiēs, acc pl: effigiēs}
 mutus:
   adj: mūtus, mūta, mūtum; noComparison
   de: stumm | sprachlos, still, schweigend, lautlos, wortlos
