@@ -1,7 +1,8 @@
 title: Numa et Ēgeria
 topic: NcI | Nominative with infinitive
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb perf inf
-  - verb pres pass 3
+  - videri/dicere/putare/tradere/ferre/iubere pres/impf pass 3
+  - memorare/immolare/venerari/dedicare/sonare/libare/invehere/partiri/esse perf inf
+  - videri/iubere pres/impf/perf pass
