@@ -1,7 +1,8 @@
 title: Mūcius Scaevola
 topic: Dativ und Ablativ | Dative and ablative
-complete: false
+complete: true
 syntax: true
 drills:
-  - noun dat
-  - noun abl
+  - subsidium/impedimentum/decus/dedecus/detrimentum/commodum/scriba/lictor/praeco/usus/salus dat sg
+  - magnus+virtus ingens+corpus acutus+securis parvus+stipendium ignavus+animus clarus+cognomen abl
+  - impedimentum/decus/commodum/scriba/stipendium/cognomen/lictor/securis/praeco dat/abl
