@@ -1,3 +1,3 @@
 title: Scylla
 topic: Wiederholung | Recap
-complete: false
+complete: true
