@@ -21,7 +21,7 @@ export function createReminderStore(
   reminders: Reminders,
   progressStore: ProgressStore
 ): ReminderStore {
-  return createStore<ReminderState>((set) => {
+  return createStore<ReminderState>((set, get) => {
     let lastOperation = Promise.resolve();
 
     /** Runs operations in order, so that a cancel never overtakes an earlier schedule. */
@@ -54,7 +54,9 @@ export function createReminderStore(
           await (time && permission === "granted"
             ? reminders.schedule(time, content)
             : reminders.cancel());
-          return permission;
+          // After one refusal Android may prompt again, which reads as `undetermined`.
+          const wasRefused = permission === "undetermined" && get().permission === "denied";
+          return wasRefused ? "denied" : permission;
         }),
     };
   });
