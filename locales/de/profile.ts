@@ -42,7 +42,7 @@ export const profile = {
     british: { name: "Britisch", cases: "Nom · Akk · Gen · Dat · Abl" },
   },
   sound: "Ton",
-  soundNote: "Aussprache und Hörübungen",
+  soundNote: "Aussprache und Hörübungen, außer dein Handy steht auf lautlos oder Vibration",
   reminder: {
     title: "Tägliche Erinnerung",
     note: "Ein Stupser am Tag von Fidus",

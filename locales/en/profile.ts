@@ -42,7 +42,7 @@ export const profile = {
     british: { name: "British", cases: "Nom · Acc · Gen · Dat · Abl" },
   },
   sound: "Sound",
-  soundNote: "Pronunciation and listening exercises",
+  soundNote: "Pronunciation and listening exercises, unless your phone is on silent or vibrate",
   reminder: {
     title: "Daily reminder",
     note: "One nudge a day from Fidus",
