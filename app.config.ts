@@ -23,6 +23,37 @@ const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
     return entitlementsConfig;
   });
 
+/** The manifest merger would add these from the template and from libraries. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // expo-network: reading the IP address.
+  "android.permission.ACCESS_WIFI_STATE",
+  // expo-secure-store: biometric authentication.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // expo-notifications: push messages, the install referrer and launcher badges.
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
   name: "Passus",
   slug: "passus",
@@ -39,11 +70,7 @@ const config: ExpoConfig = {
   android: {
     package: "app.passus.latin",
     allowBackup: true,
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-foreground.png",
       monochromeImage: "./assets/images/adaptive-monochrome.png",
@@ -57,7 +84,9 @@ const config: ExpoConfig = {
     "expo-image",
     "expo-status-bar",
     ["expo-localization", { supportedLocales: ["en", "de"] }],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // The plugin's backup rules include only shared preferences, which omits AsyncStorage's database.
+    // A restored token cannot be decrypted, and expo-secure-store discards it.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
