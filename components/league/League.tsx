@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { withLazyMount } from "@/components/tab-navigator";
 import { AccountGate } from "@/components/account";
 import { ResourceView } from "@/components/request-state";
 import { Screen } from "@/components/screen";
@@ -14,7 +15,7 @@ import { LeagueHeader } from "./LeagueHeader";
 import { Ranking } from "./Ranking";
 import { TierShields } from "./TierShields";
 
-export function League(): ReactNode {
+export const League = withLazyMount(function League(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const resource = useResource(useAppContext().stores.league);
@@ -60,4 +61,4 @@ export function League(): ReactNode {
       </AccountGate>
     </Screen>
   );
-}
+});

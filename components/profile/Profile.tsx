@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { withLazyMount } from "@/components/tab-navigator";
 import { StatCards } from "@/components/card";
 import { GroupedList, ListRow } from "@/components/grouped-list";
 import { Screen } from "@/components/screen";
@@ -13,7 +14,7 @@ import { FreezeRow } from "./FreezeRow";
 import { RankCard } from "./RankCard";
 import { StreakCalendar } from "./StreakCalendar";
 
-export function Profile(): ReactNode {
+export const Profile = withLazyMount(function Profile(): ReactNode {
   const { t, i18n } = useTranslation();
   const router = useRouter();
   const { progress, rewards, today } = useFocusedProgress();
@@ -46,4 +47,4 @@ export function Profile(): ReactNode {
       </GroupedList>
     </Screen>
   );
-}
+});

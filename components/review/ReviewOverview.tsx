@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { withLazyMount } from "@/components/tab-navigator";
 import { Card } from "@/components/card";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
@@ -25,7 +26,7 @@ const EMPHASIZED_SKILLS = {
   insufficientData: null,
 } as const;
 
-export function ReviewOverview(): ReactNode {
+export const ReviewOverview = withLazyMount(function ReviewOverview(): ReactNode {
   const { t, i18n } = useTranslation();
   const router = useRouter();
   const { course, getTime } = useServices();
@@ -83,4 +84,4 @@ export function ReviewOverview(): ReactNode {
       {hasCards && <ForecastCard days={getDueForecast(progress, now)} />}
     </Screen>
   );
-}
+});

@@ -1,2 +1,3 @@
 export { NativeTabNavigator } from "./NativeTabNavigator";
 export { TABS } from "./tabs";
+export { withLazyMount } from "./withLazyMount";

@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { withLazyMount } from "@/components/tab-navigator";
 import { Button, IconButton } from "@/components/button";
 import { LearnerMascot } from "@/components/learner-mascot";
 import { Screen } from "@/components/screen";
@@ -18,7 +19,7 @@ import { useServices } from "@/hooks/useServices";
 import { ChapterFilter } from "./ChapterFilter";
 import { useWordSearch } from "./useWordSearch";
 
-export function WordBank(): ReactNode {
+export const WordBank = withLazyMount(function WordBank(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { course } = useServices();
@@ -103,7 +104,7 @@ export function WordBank(): ReactNode {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {
