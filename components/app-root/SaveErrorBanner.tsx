@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { TextButton } from "@/components/button";
 import { Card } from "@/components/card";
 import { Text } from "@/components/text";
@@ -16,6 +17,7 @@ export function SaveErrorBanner(): ReactNode {
   const { top } = useSafeAreaInsets();
   const hasSaveFailed = useProgressStore((state) => state.hasSaveFailed);
   const retrySave = useProgressStore((state) => state.retrySave);
+  useAnnouncement(hasSaveFailed ? t("common.saveError") : undefined);
 
   if (!hasSaveFailed) {
     return null;

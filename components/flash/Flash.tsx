@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Button } from "@/components/button";
 import { StatCards } from "@/components/card";
 import { ExerciseSession } from "@/components/exercise";
@@ -26,6 +27,7 @@ export function Flash(): ReactNode {
   const message = useMascotMessage({ kind: "flashIntro" });
   /** Null until the learner starts the countdown. */
   const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
+  useAnnouncement(remainingSeconds ? String(remainingSeconds) : undefined);
 
   useEffect(() => {
     if (!remainingSeconds) {

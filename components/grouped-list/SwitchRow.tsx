@@ -21,7 +21,8 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not translate aria-* props for the native view.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           thumbColor="white"

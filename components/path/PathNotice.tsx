@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { IconButton } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
@@ -28,10 +29,7 @@ export function PathNotice({ chapter, onClose }: PathNoticeProps): ReactNode {
         values
       )
     : t("path.notices.unwritten", values);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors.textPrimary }]}>

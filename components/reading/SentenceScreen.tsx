@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Landscape } from "@/components/artwork";
 import { Button, IconButton } from "@/components/button";
 import { Card } from "@/components/card";
@@ -42,6 +43,7 @@ export function SentenceScreen({
   const sentence = text.sentences[sentenceIndex];
   const selectedToken = sentence.tokens.find((token) => token === tappedToken);
   const isTranslated = translatedIndex === sentenceIndex;
+  useAnnouncement(isTranslated ? sentence[language] : undefined);
 
   const footer = (
     <>

@@ -1,6 +1,7 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { TextField } from "@/components/text-field";
 import {
   displayNameSchema,
@@ -29,6 +30,8 @@ export function useDisplayNameField(
   const result = displayNameSchema.safeParse(text);
   const errorCode = result.error?.issues[0].message as NameErrorCode | undefined;
   const showsError = errorCode !== undefined && (wasSubmitted || errorCode !== "tooShort");
+  const error = showsError ? t(`profile.name.${errorCode}`, LENGTH_LIMITS) : undefined;
+  useAnnouncement(error);
 
   function submitName(): void {
     setWasSubmitted(true);
@@ -43,7 +46,7 @@ export function useDisplayNameField(
     fieldProps: {
       label: t("profile.name.label"),
       hint: t("profile.name.hint", LENGTH_LIMITS),
-      error: showsError ? t(`profile.name.${errorCode}`, LENGTH_LIMITS) : undefined,
+      error,
       value: text,
       onChangeText: setText,
       onSubmitEditing: submitName,

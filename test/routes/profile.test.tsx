@@ -19,14 +19,14 @@ async function openProfile(overrides = {}) {
 }
 
 async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole("switch", { name }), "valueChange", isOn);
+  fireEvent(screen.getByLabelText(name), "valueChange", isOn);
   await advanceTimers(0);
 }
 
 test("shows the XP that the next rank needs", async () => {
   await openProfile();
 
-  expect(screen.getByText("440 XP to Miles")).toBeOnTheScreen();
+  expect(screen.getByText("440 XP to Mīles")).toBeOnTheScreen();
 });
 
 test("a freeze costs 50 bones", async () => {
@@ -88,7 +88,9 @@ test("a denied permission leaves the reminder off", async () => {
   await openProfile({ reminders: new FakeReminders("denied") });
   await setSwitch("Daily reminder", true);
 
-  expect(screen.getByRole("switch", { name: "Daily reminder" })).not.toBeChecked();
+  expect(screen.UNSAFE_getByProps({ accessibilityLabel: "Daily reminder" }).props.value).toBe(
+    false
+  );
 });
 
 test("the hint after a denied permission opens the system settings", async () => {
