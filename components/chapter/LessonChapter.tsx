@@ -19,7 +19,7 @@ import {
   MASTERY_THRESHOLD_PCT,
 } from "@/domain/progress";
 import { useMascotMessage } from "@/hooks/useMascotMessage";
-import { useProgressStore } from "@/hooks/useProgressStore";
+import { useFocusedProgress } from "@/hooks/useFocusedProgress";
 
 import { ChapterHeading } from "./ChapterHeading";
 import { MaterialList } from "./MaterialList";
@@ -30,7 +30,7 @@ type LessonChapterProps = { chapter: ChapterSummary };
 export function LessonChapter({ chapter }: LessonChapterProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const progress = useProgressStore((state) => state.progress);
+  const { progress } = useFocusedProgress();
   const chapterId = chapter.id;
   const masteryPct = getChapterMasteryPct(progress, chapter);
   const isMastered = isChapterMastered(progress, chapter);

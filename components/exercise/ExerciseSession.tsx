@@ -41,5 +41,5 @@ export function ExerciseSession({ buildSession }: ExerciseSessionProps): ReactNo
       />
     );
   }
-  return <ItemScreen key={`${itemIndex}-${item.type}`} item={item} state={state} />;
+  return <ItemScreen item={item} state={state} />;
 }

@@ -35,6 +35,7 @@ export function FlashRound({ state }: FlashRoundProps): ReactNode {
   const score = answeredItems.filter(({ isCorrect }) => isCorrect).length;
   return (
     <Screen
+      scrollResetKey={itemIndex}
       header={
         <FlashHeader
           startedAt={session.startedAt}
@@ -43,7 +44,7 @@ export function FlashRound({ state }: FlashRoundProps): ReactNode {
         />
       }
     >
-      <ItemPrompt item={item} hasMascot reactionPose={result} />
+      <ItemPrompt item={item} itemIndex={itemIndex} hasMascot reactionPose={result} />
       <AnswerInput
         item={item}
         draft={answeredItem?.answer ?? null}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { MascotRow } from "@/components/learner-mascot";
@@ -16,14 +17,23 @@ import { PromptContent } from "./PromptContent";
 
 type ItemPromptProps = {
   item: ExerciseItem;
+  itemIndex: number;
   hasMascot: boolean;
   reactionPose?: MascotPose;
   /** A hint or the introduction of the item type. */
   tip?: string;
 };
 
-export function ItemPrompt({ item, hasMascot, reactionPose, tip }: ItemPromptProps): ReactNode {
+export function ItemPrompt({
+  item,
+  itemIndex,
+  hasMascot,
+  reactionPose,
+  tip,
+}: ItemPromptProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(tip?.replaceAll("*", ""));
+
   const restingPose = item.type === "listen" ? "listen" : "idle";
   const tipText = tip && (
     <RichText role="alert" variant="callout" style={styles.tipText}>
@@ -45,7 +55,8 @@ export function ItemPrompt({ item, hasMascot, reactionPose, tip }: ItemPromptPro
       </>
     );
   }
-  const content = <PromptContent item={item} />;
+  // The key makes each of two consecutive listening items play its clip.
+  const content = <PromptContent key={itemIndex} item={item} />;
   return (
     <>
       {instruction}

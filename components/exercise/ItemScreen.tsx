@@ -16,12 +16,22 @@ import { useItemGuidance } from "./useItemGuidance";
 
 type ItemScreenProps = { item: ExerciseItem; state: SessionState };
 
+/** Stays mounted between items, so that the mascot's native views are not created again. */
 export function ItemScreen({ item, state }: ItemScreenProps): ReactNode {
   const { i18n } = useTranslation();
   const { session, itemIndex, answeredItems } = state;
   const [draft, setDraft] = useState<Answer | null>(null);
   const [usedHint, setUsedHint] = useState(false);
   const { message, isFirstOfType, markTypeIntroduced } = useItemGuidance(item, state);
+
+  // Skipping a listening item replaces it with another type at the same index.
+  const itemKey = `${itemIndex}-${item.type}`;
+  const [previousItemKey, setPreviousItemKey] = useState(itemKey);
+  if (itemKey !== previousItemKey) {
+    setPreviousItemKey(itemKey);
+    setDraft(null);
+    setUsedHint(false);
+  }
 
   const answeredItem = answeredItems.at(itemIndex);
   const bossChapterId = session.kind === "boss" ? session.chapterId : null;
@@ -72,14 +82,17 @@ export function ItemScreen({ item, state }: ItemScreenProps): ReactNode {
       footer={footer}
       footerColor={answeredItem && resultColor}
       keepsEndVisible={!("choices" in item || "tiles" in item)}
+      scrollResetKey={itemKey}
     >
       <ItemPrompt
         item={item}
+        itemIndex={itemIndex}
         hasMascot={!bossChapterId}
         reactionPose={answeredItem && message.pose}
         tip={answeredItem ? undefined : tip}
       />
       <AnswerInput
+        key={itemKey}
         item={item}
         draft={draft}
         hint={hint}

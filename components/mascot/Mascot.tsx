@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { memo, useEffect, useState, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
 import { getTapReaction, POSE_DEFINITIONS, TAP_GESTURES, type MascotPose } from "@/domain/mascot";
@@ -26,8 +26,11 @@ type MascotProps = {
   isMirrored?: boolean;
 };
 
-/** The animated mascot. It is decorative, so screen readers skip it. */
-export function Mascot({
+/**
+ * The animated mascot. It is decorative, so screen readers skip it. Memoised, so that a keystroke
+ * in its screen does not render every SVG layer again.
+ */
+export const Mascot = memo(function Mascot({
   pose,
   size,
   rank,
@@ -132,4 +135,4 @@ export function Mascot({
       )}
     </Pressable>
   );
-}
+});

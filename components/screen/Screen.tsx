@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -21,6 +21,8 @@ type ScreenProps = {
   footerColor?: ColorName;
   /** Keeps the end of the content in view, so that the keyboard never covers a field there. */
   keepsEndVisible?: boolean;
+  /** The content scrolls back to its top whenever this value changes. */
+  scrollResetKey?: string | number;
   /** Pass false when `children` holds its own list; the caller then applies margins and the bottom inset. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -32,6 +34,7 @@ export function Screen({
   footer,
   footerColor = "background",
   keepsEndVisible = false,
+  scrollResetKey,
   isScrollable = true,
   contentStyle,
   children,
@@ -41,6 +44,10 @@ export function Screen({
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<ScrollView>(null);
   const bottomPadding = { paddingBottom: bottomInset + SPACING.lg };
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleResize(): void {
     if (keepsEndVisible) {
