@@ -45,7 +45,12 @@ export function DraggableTile({
     .onBegin(() => wasDragged.set(false))
     .onStart(() => wasDragged.set(true))
     .onUpdate((event) => translation.set({ x: event.translationX, y: event.translationY }))
-    .onEnd(() => scheduleOnRN(onDrop, translation.get()))
+    .onEnd((_event, wasReleased) => {
+      // A drag that the scroll view or a system gesture cancels also ends here.
+      if (wasReleased) {
+        scheduleOnRN(onDrop, translation.get());
+      }
+    })
     .onFinalize(() =>
       translation.set(withTiming({ x: 0, y: 0 }, { duration: RETURN_DURATION_MS }))
     );
