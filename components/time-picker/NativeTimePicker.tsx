@@ -1,8 +1,9 @@
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
-import { lightFormat } from "date-fns";
+import { lightFormat, parse } from "date-fns";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+import { useServices } from "@/hooks/useServices";
 import { Button } from "@/components/button";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -16,10 +17,12 @@ export type TimePickerProps = {
 /** The compact inline picker on iOS, and a button that opens the clock dialog on Android. */
 export function NativeTimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
   const { colors } = useTheme();
+  const { getTime } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const pickerProps = {
     mode: "time",
-    value: new Date(`2000-01-01T${time}:00`),
+    // The date is today's, because Hermes and the system can disagree on a past UTC offset.
+    value: parse(time, "HH:mm", getTime()),
     accentColor: colors.primary,
     onValueChange: (_event: unknown, date: Date): void => {
       setIsDialogOpen(false);
