@@ -28,7 +28,7 @@ export function ArrivalRow({ row, remainingChapterCount }: ArrivalRowProps): Rea
       >
         {t("path.arrival.title")}
       </Text>
-      <Text variant="callout" isCentered maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+      <Text variant="callout" isCentered>
         {remainingChapterCount > 0
           ? t("path.arrival.remaining", { count: remainingChapterCount })
           : t("path.arrival.reached")}

@@ -11,9 +11,9 @@ import type { Rewards } from "@/domain/rewards";
 import { useSetting } from "@/hooks/useSetting";
 import { useTheme } from "@/hooks/useTheme";
 
-import { MAX_OVERLAY_FONT_SCALE } from "./pathLayout";
+import { MAX_ROW_FONT_SCALE } from "./pathLayout";
 
-const TEXT_PROPS = { maxFontSizeMultiplier: MAX_OVERLAY_FONT_SCALE };
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_ROW_FONT_SCALE };
 
 export function PathHeader({ rewards }: { rewards: Rewards }): ReactNode {
   const { t } = useTranslation();
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
   },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
   counter: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   rank: {
     marginLeft: "auto",

@@ -16,7 +16,7 @@ import type { MascotMessage } from "@/domain/mascot";
 import type { MascotText } from "@/locales/mascotText";
 
 import { NODE_SIZE } from "./ChapterNode";
-import { getWideSideSign, MAX_OVERLAY_FONT_SCALE, type PathLayout } from "./pathLayout";
+import { getWideSideSign, MAX_ROW_FONT_SCALE, type PathLayout } from "./pathLayout";
 import { getRoadPoint } from "./roadGeometry";
 
 type PathMascotProps = {
@@ -109,7 +109,7 @@ export function PathMascot({
           ]}
         >
           <SpeechBubble tail="bottom" tailOffset={centerX - bubbleLeft} onPress={onMessagePress}>
-            <MessageText message={message} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} />
+            <MessageText message={message} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} />
           </SpeechBubble>
         </View>
       )}

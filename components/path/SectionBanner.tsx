@@ -7,12 +7,12 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import type { CourseSection } from "@/domain/course";
 import { useSetting } from "@/hooks/useSetting";
 
-import { MAX_OVERLAY_FONT_SCALE } from "./pathLayout";
 import { getSectionTheme } from "./sectionThemes";
 
 type SectionBannerProps = { section: CourseSection; masteredCount: number };
 
-const TEXT_PROPS = { color: "onBoss", maxFontSizeMultiplier: MAX_OVERLAY_FONT_SCALE } as const;
+/** The banner covers the list and repeats what the rows show, so its text grows less. */
+const TEXT_PROPS = { color: "onBoss", maxFontSizeMultiplier: 1.3 } as const;
 
 /** Floats above the list and names the section in view. */
 export function SectionBanner({ section, masteredCount }: SectionBannerProps): ReactNode {

@@ -5,12 +5,7 @@ import { Landmark } from "@/components/artwork";
 import { Text } from "@/components/text";
 import { SPACING } from "@/constants/layout";
 
-import {
-  getWideSideSign,
-  MAX_OVERLAY_FONT_SCALE,
-  type PathLayout,
-  type RowLayout,
-} from "./pathLayout";
+import { getWideSideSign, MAX_ROW_FONT_SCALE, type PathLayout, type RowLayout } from "./pathLayout";
 import { ROAD_WIDTH } from "./roadGeometry";
 import { getSectionTheme } from "./sectionThemes";
 
@@ -32,7 +27,7 @@ export function SectionRow({ layout, row }: SectionRowProps): ReactNode {
           role="heading"
           variant="inscription"
           color="onBoss"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
           style={styles.name}
         >
           {section.town}

@@ -23,8 +23,6 @@ type Viewport = { width: number; fontScale: number };
 
 /** Rows have fixed heights, which grow with the font scale up to this limit. */
 export const MAX_ROW_FONT_SCALE = 1.5;
-/** The header and the banner cover the list, so their text grows less. */
-export const MAX_OVERLAY_FONT_SCALE = 1.3;
 export const BANNER_CLEARANCE = 96;
 
 const CHAPTER_ROW_HEIGHT = 128;
