@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { Landscape } from "@/components/artwork";
 import { Button, TextButton } from "@/components/button";
 import { Mascot } from "@/components/mascot";
@@ -40,6 +41,8 @@ export function Onboarding(): ReactNode {
   const message = useMascotMessage(
     step === "goal" ? goalContext : { kind: "nameChoice", name: nameField.validName }
   );
+
+  useHardwareBack(step === "name", () => setStep("goal"));
 
   const footer = (
     <>
