@@ -1,6 +1,8 @@
-title: Ariadnē
+title: Ariadna relicta
 topic: Potentialis, Deliberativ | Potential and deliberative
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb pres/perf subj
+  - haesitare/plorare/gemere/depellere/vestire/deprehendere/vituperare/sublevare/moderari pres subj
+  - haesitare/plorare/gemere/depellere/vestire/deprehendere/vituperare/sublevare perf subj
+  - haesitare/plorare/gemere/depellere/vestire/deprehendere/vituperare/sublevare/moderari impf subj
