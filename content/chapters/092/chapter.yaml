@@ -1,7 +1,9 @@
-title: Simōnidēs
+title: Ars memoriae
 topic: Unpersönliche Verben | Impersonal verbs
-complete: false
+complete: true
 syntax: false
 drills:
-  - meminisse/odisse/coepisse
-  - decet/pudet/libet/paenitet
+  - meminisse/odisse/coepisse perf act
+  - pudet/paenitet/decet/libet/piget impf/fut/perf
+  - meminisse/odisse/coepisse plup/futp act
+  - pudet/paenitet/decet/libet/taedet/piget/miseret pres/impf subj
