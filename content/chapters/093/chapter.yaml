@@ -1,6 +1,8 @@
-title: Rubicō
-topic: Modus im Nebensatz | Mood in clauses
-complete: false
+title: Ālea iacta est
+topic: Modus im Nebensatz | Mood in subordinate clauses
+complete: true
 syntax: true
 drills:
-  - verb subj
+  - traicere/subsistere/intercedere/surripere/deridere/reponere/aequare pres/impf subj
+  - traicere/subsistere/intercedere/surripere/deridere/reponere/aequare pres/perf/futp ind
+  - traicere/subsistere/intercedere/surripere/deridere/reponere/aequare perf/plup subj
