@@ -1,3 +1,3 @@
 title: Cerberus
 topic: Wiederholung | Recap
-complete: false
+complete: true
