@@ -61,7 +61,7 @@
 
     Für *futūrum esse* gibt es die unveränderliche Nebenform *fore*.
   en: |
-    The future participle and *esse* make the **future active infinitive**. In an indirect statement it shows a **later time** than the main verb. You now know all three infinitives:
+    The future participle and *esse* make the **future active infinitive**. In an indirect statement it shows a **later time** than the main verb. You now know all three tenses of the infinitive:
 
     - earlier: *Dīcit sē vēnisse.* He says that he has come.
     - same time: *Dīcit sē venīre.* He says that he is coming.

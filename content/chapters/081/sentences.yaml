@@ -41,7 +41,7 @@
 5: |
   [S Mīlitēs] [V crēdēbant] {aci [S sē] [O multa spolia] [V nactūrōs esse]}.
   Die Soldaten glaubten, dass sie viel Beute bekommen würden.
-  The soldiers believed that they would get many spoils.
+  The soldiers believed that they would get plenty of spoils.
   not: nactōs esse, nactūrī sunt, multīs spoliīs
 
   [S Nautae] {pc [V nāvigātūrī]} [O caelum serēnum] [V exspectant].

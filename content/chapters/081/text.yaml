@@ -10,7 +10,7 @@ sentences: |
 
   Dux eōrum(m) "Persuādē senātuī", inquit, "ut captīvōs commūtet! Sī persuāseris(futp), līber eris."
   Ihr Anführer sagte: "Überrede den Senat, die Gefangenen auszutauschen! Wenn du ihn überredest, wirst du frei sein."
-  Their leader said, "Persuade the senate to exchange the prisoners! If you persuade it, you will be free."
+  Their leader said, "Persuade the senate to exchange the prisoners! If you persuade them, you will be free."
 
   Rēgulus profectūrus(proficisci) "Iūrō", inquit, "mē(acc) Carthāginem reditūrum esse, nisi Rōmānī(nom) captīvōs reddiderint."
   Als Regulus im Begriff war aufzubrechen, sagte er: "Ich schwöre, dass ich nach Karthago zurückkehren werde, wenn die Römer die Gefangenen nicht zurückgeben."

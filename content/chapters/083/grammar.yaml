@@ -17,7 +17,7 @@
   en: |
     The **gerundive** has the same **-nd-** as the gerund, but it is a passive **verbal adjective**: *legendus, legenda, legendum*. It declines like *bonus* and **agrees** with a noun in case, number and gender.
 
-    Latin often uses it instead of a gerund with a direct object, and nearly always after a preposition. *Ad nāvēs reficiendās* is literally "for the ships to be repaired". Turn it round: make the verb **active** and the noun its object.
+    Latin often uses it instead of a gerund with a direct object, and nearly always does so after a preposition. *Ad nāvēs reficiendās* is literally "for the ships to be repaired". Turn it round: make the verb **active** and the noun its object.
 
     - *ad nāvēs reficiendās*, to repair the ships
     - *pācis petendae causā*, in order to seek peace
@@ -36,9 +36,9 @@
     Romulus fasste den Plan, eine Stadt zu gründen.
     Romulus formed the plan of founding a city.
 
-    Lēgātī pācis petendae causā vēnērunt.
-    Die Gesandten kamen, um Frieden zu erbitten.
-    The envoys came in order to seek peace.
+    Puellae catulī quaerendī causā in hortum cucurrērunt.
+    Die Mädchen liefen in den Garten, um den Welpen zu suchen.
+    The girls ran into the garden in order to look for the puppy.
 
     Cicerō in epistulīs scrībendīs multās hōrās cōnsūmēbat.
     Cicero verbrachte viele Stunden mit dem Schreiben von Briefen.
@@ -48,6 +48,6 @@
     Durch das Lesen guter Bücher lernen wir vieles.
     We learn many things by reading good books.
 
-    Caesar pontem faciendum cūrāvit.
-    Caesar ließ eine Brücke bauen.
-    Caesar had a bridge built.
+    Avus nāviculam veterem reficiendam cūrāvit.
+    Der Großvater ließ das alte Boot ausbessern.
+    Grandfather had the old boat repaired.

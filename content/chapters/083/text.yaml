@@ -54,7 +54,7 @@ sentences: |
   "I am not doing this rashly," he said, "but in order to finish the work; I am serving the good of all."
 
   Tandem aqua per ūndecim mīlia(acc) passuum in urbem flūxit et cīvibus(dat) distribūta est.
-  Endlich floss das Wasser über elf Meilen in die Stadt und wurde an die Bürger verteilt.
+  Endlich floss das Wasser elf Meilen weit in die Stadt und wurde an die Bürger verteilt.
   At last the water flowed for eleven miles into the city and was distributed to the citizens.
 
   Quae(qui nom sg f) ab Appiō(m) sōlō(abl m) nōmen(acc) accēpit: "aqua Appia(nom f)" vocātur; Plautiī autem, quī(qui sg) eam(is) invēnerat, plērīque oblītī sunt.

@@ -68,8 +68,8 @@ luxuria: |
   That senator's extravagance must be criticised: he has ten cooks!
 severitas: |
   Sevēritās magistrī discipulīs(discipulus) dīligentibus(diligens) timenda nōn est.
-  Sorgfältige Schüler brauchen die Strenge des Lehrers nicht zu fürchten.
-  Careful pupils need not fear the teacher's strictness.
+  Gewissenhafte Schüler brauchen die Strenge des Lehrers nicht zu fürchten.
+  Diligent pupils need not fear the teacher's strictness.
 benignitas: |
   Benignitās senis, quī nōs fessōs excēpit, laudanda est.
   Die Güte des alten Mannes, der uns aufnahm, als wir müde waren, ist zu loben.

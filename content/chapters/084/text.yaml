@@ -17,7 +17,7 @@ sentences: |
   On returning home he said in the senate house, "We must not sleep but stay on our guard, for the Carthaginians are planning a new war."
 
   Ex illō(m) diē, quācumque dē rē senātōrēs(nom) dēlīberābant, ōrātiōnem sīc fīniēbat: "Cēterum(ceterum) cēnseō Carthāginem esse dēlendam."
-  Von jenem Tag an beendete er seine Rede, worüber die Senatoren auch berieten, immer so: "Im Übrigen meine ich, dass Karthago zerstört werden muss."
+  Worüber die Senatoren auch berieten, er beendete seine Rede von jenem Tag an immer so: "Im Übrigen meine ich, dass Karthago zerstört werden muss."
   From that day on, whatever matter the senators were considering, he would end his speech like this: "Moreover, I think that Carthage must be destroyed."
 
   Scīpiō Nāsīca autem dissentiēbat et sententiam contrāriam dēfendēbat: "Carthāgō nōbīs(dat) servanda(nom f) est."

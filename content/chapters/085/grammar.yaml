@@ -4,8 +4,8 @@
   de: |
     Einige Verben, die im Aktiv einen AcI haben, stehen im **Passiv** mit dem **Nominativ mit Infinitiv** (NcI):
 
-    - AcI: *Dīcunt Homērum caecum fuisse.*
-    - NcI: *Homērus caecus fuisse dīcitur.* – Homer soll blind gewesen sein.
+    - AcI: *Dīcunt Numam iūstum fuisse.*
+    - NcI: *Numa iūstus fuisse dīcitur.* – Numa soll gerecht gewesen sein.
 
     Der Akkusativ wird zum **Subjekt**, nach dem sich das Prädikat richtet. Auch das Prädikatsnomen und das Partizip eines Infinitivs stehen im **Nominativ**: *Urbs capta esse dīcitur.* Die Zeitverhältnisse sind dieselben wie im AcI.
 
@@ -21,8 +21,8 @@
   en: |
     Some verbs that take an accusative and infinitive in the active take a **nominative and infinitive** in the **passive**. English does just the same:
 
-    - *Dīcunt Homērum caecum fuisse.* They say that Homer was blind.
-    - *Homērus caecus fuisse dīcitur.* Homer is said to have been blind.
+    - *Dīcunt Numam iūstum fuisse.* They say that Numa was just.
+    - *Numa iūstus fuisse dīcitur.* Numa is said to have been just.
 
     The accusative becomes the **subject**, and the main verb agrees with it. A complement, or a participle in the infinitive, is **nominative** too: *Urbs capta esse dīcitur*, the city is said to have been captured. The tenses of the infinitive work as in any indirect statement.
 
@@ -36,9 +36,9 @@
 
     Where English has "it seems that you are wrong", Latin prefers the personal *errāre vidēris*. The person to whom it seems so is dative, and *esse* may be left out: *Fessus mihi vidēris*, you seem tired to me.
   examples: |
-    Homērus caecus fuisse dīcitur.
-    Homer soll blind gewesen sein.
-    Homer is said to have been blind.
+    Numa iūstus fuisse dīcitur.
+    Numa soll gerecht gewesen sein.
+    Numa is said to have been just.
 
     Rōmulus et Remus ā lupā servātī esse trāduntur.
     Es wird überliefert, dass Romulus und Remus von einer Wölfin gerettet wurden.

@@ -1,7 +1,7 @@
 1: |
-  [S Hic lūcus] [P sacer] [I esse] [V vidētur(videri)].
-  Dieser Hain scheint heilig zu sein.
-  This grove seems to be sacred.
+  [S Hic lūcus] [P sacer] [I fuisse] [V vidētur(videri)].
+  Dieser Hain scheint heilig gewesen zu sein.
+  This grove seems to have been sacred.
   not: hunc lūcum, sacra, videt
 
   [S Nymphae] [A in lūcō] [I habitāvisse] [V dīcuntur].
@@ -40,14 +40,14 @@
   not: taurum, immolāvisse, trādit
 3: |
   [S Augurēs] [O signa caelestia] [I intellegere] [V putābantur].
-  Man glaubte, dass die Auguren die himmlischen Zeichen verstehen.
+  Man glaubte, dass die Auguren die himmlischen Zeichen verstünden.
   The augurs were thought to understand the heavenly signs.
   not: putābātur, intellegī, auguribus
 
-  [S Auspicium] [D augurī] [P bonum(bonus)] [I esse] [V vidēbātur(videri)].
-  Das Vorzeichen schien dem Augur gut zu sein.
-  The omen seemed to the augur to be good.
-  not: augurem, bonus, vidēbat
+  [S Auspicium] [D augurī] [I placēre] [V vidēbātur(videri)].
+  Das Vorzeichen schien dem Augur zu gefallen.
+  The omen seemed to please the augur.
+  not: augurem, placuisse, vidēbat
 
   [S Rēgīna] [P religiōsa] [I fuisse] [V trāditur].
   Die Königin soll gottesfürchtig gewesen sein.
@@ -64,10 +64,10 @@
   The general seems to be about to dedicate a temple.
   not: imperātōrem, dēdicāvisse, videt
 
-  [S Cultus(cultus) Vestae] [P antīquissimus] [I esse] [V putātur].
-  Man glaubt, dass die Verehrung der Vesta sehr alt ist.
-  The worship of Vesta is thought to be very ancient.
-  not: antīquissimum, antīquissima, putat
+  [S Cultus(cultus) Vestae] [O urbem] [I tuērī] [V putābātur].
+  Man glaubte, dass die Verehrung der Vesta die Stadt schütze.
+  The worship of Vesta was thought to protect the city.
+  not: urbī, putābantur, putābat
 
   [O Īnstitūta(institutum) maiōrum(maiores)] [I servāre] [V iubēmur].
   Man befiehlt uns, die Einrichtungen der Vorfahren zu bewahren.
@@ -104,9 +104,9 @@
   The brothers are reported to have divided the kingdom.
   not: partīrī, frātribus, trādimur
 
-  [S Iste mercātor] [D mihi] [P fallāx] [I esse] [V vidētur(videri)].
-  Dieser Kaufmann scheint mir betrügerisch zu sein.
-  That merchant seems to me to be deceitful.
+  [S Iste mercātor] [D mihi] [P fallāx] [V vidētur(videri)].
+  Dieser Kaufmann erscheint mir betrügerisch.
+  That merchant seems deceitful to me.
   not: fallācem, mē, videor
 
   [S Octingentī equī] [A in Italiam] [I invectī esse] [V dīcuntur].

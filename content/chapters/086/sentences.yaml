@@ -40,7 +40,7 @@
   not: victōriae particeps, victōriae participum, sociōs
 3: |
   [S Philosophus] [O aurum] [A nihilī] [V facit].
-  Der Philosoph hält Gold für nichts wert.
+  Der Philosoph hält Gold für wertlos.
   The philosopher thinks nothing of gold.
   not: aurī, magnī, philosophum
 

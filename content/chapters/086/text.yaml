@@ -49,7 +49,7 @@ sentences: |
   "If I were not Alexander, I would want to be Diogenes."
 
   Posteā rēx magnam partem orbis(gen) terrārum vīcit, sed philosophī(gen), cui(qui m) nihil(acc) dare(inf) potuerat, numquam oblītus est.
-  Später besiegte der König einen großen Teil der Welt, doch den Philosophen, dem er nichts hatte geben können, vergaß er nie.
+  Später bezwang der König einen großen Teil der Welt, doch den Philosophen, dem er nichts hatte geben können, vergaß er nie.
   Later the king conquered a large part of the world, but he never forgot the philosopher to whom he had been able to give nothing.
 questions: |
   Warum wirft Diogenes seinen Becher weg? | Why does Diogenes throw away his cup?

@@ -113,7 +113,7 @@ illudere: |
 late: |
   Agrī circum(circum) Tarracīnam lātē palūdibus teguntur.
   Das Land um Tarracina ist weithin von Sümpfen bedeckt.
-  The land around Tarracina is widely covered by marshes.
+  The land around Tarracina is covered far and wide by marshes.
 septendecim: |
   Mārcus librum septendecim nummīs(abl) ēmit.
   Marcus hat das Buch für siebzehn Münzen gekauft.

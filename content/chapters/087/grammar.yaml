@@ -43,9 +43,9 @@
     Die Maus kam dem Löwen zu Hilfe.
     The mouse came to the help of the lion.
 
-    Pater Iūliae ānulum dōnō(donum dat) dedit.
-    Der Vater gab Julia einen Ring zum Geschenk.
-    Her father gave Julia a ring as a present.
+    Lūcius Iūliae ānulum dōnō(donum dat) dedit.
+    Lucius gab Julia einen Ring zum Geschenk.
+    Lucius gave Julia a ring as a present.
 - topic: syntax
   title: Weitere Funktionen des Ablativs | More uses of the ablative
   de: |

@@ -101,7 +101,7 @@
 6: |
   [S Hic praecō] [O cēterōs] [A vōce] [V superat].
   Dieser Herold übertrifft die Übrigen an Stimmkraft.
-  This herald surpasses the others in voice.
+  This herald surpasses the others in strength of voice.
   not: vōcem, vōcī, cēterīs
 
   [S Septendecim nāvēs] [A tempestāte] [V afflīctae sunt].

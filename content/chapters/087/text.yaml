@@ -41,7 +41,7 @@ sentences: |
   Then Mucius put his right hand into the fire that was burning on the altar, and said with a calm face, "See how little I care about pain!"
 
   Porsenna attonitus eum ab ārā removērī iussit: "Abī līber! Vir tantā virtūte praeditus suppliciō(abl) indignus est."
-  Bestürzt ließ Porsenna ihn vom Altar wegbringen: "Geh als freier Mann! Wer mit so großer Tapferkeit ausgestattet ist, verdient die Todesstrafe nicht."
+  Bestürzt ließ Porsenna ihn vom Altar wegbringen: "Geh, du bist frei! Ein Mann, der mit so großer Tapferkeit ausgestattet ist, verdient die Todesstrafe nicht."
   Astonished, Porsenna ordered him to be moved away from the altar: "Go free! A man endowed with such courage does not deserve execution."
 
   Cui(qui m) Mūcius: "Prō hōc(n) beneficiō(abl) tē(acc) moneō: trecentī iuvenēs(nom), mihi audāciā parēs(par nom m), idem(acc) temptātūrī(nom) sunt."
@@ -53,7 +53,7 @@ sentences: |
   Frightened by these words, the king made peace, and by his order the army withdrew from the city.
 
   Mūciō(dat) autem vulnus(nom) decorī fuit: quia iam sōlā sinistrā manū ūtēbātur, cognōmine Scaevola appellātus est.
-  Dem Mucius aber brachte die Wunde Ehre: Weil er nun allein die linke Hand gebrauchte, erhielt er den Beinamen Scaevola, "Linkshänder".
+  Dem Mucius aber brachte die Wunde Ehre: Weil er nur noch die linke Hand gebrauchte, erhielt er den Beinamen Scaevola, "Linkshänder".
   But the wound brought Mucius glory: because he now used only his left hand, he was given the surname Scaevola, "the left-handed".
 questions: |
   Warum tötet Mucius den Falschen? | Why does Mucius kill the wrong man?

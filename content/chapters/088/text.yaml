@@ -33,7 +33,7 @@ sentences: |
   Doch Odysseus machte ihnen durch Zureden Mut: "Es ist das Zeichen tapferer Männer, in der Gefahr nicht zu verzweifeln. Auch in der Höhle des Kyklopen hat euch mein Plan Rettung gebracht!"
   But Ulysses put heart into them by urging them on: "It is the mark of brave men not to despair in danger. In the cave of the Cyclops, too, my plan was your salvation!"
 
-  Dē Scyllā autem tacuit, nē comitēs(nom) officiī immemorēs(nom m) sē(acc pl) in nāve abderent.
+  Dē Scyllā autem tacuit, nē comitēs(nom) officiī immemorēs(nom m) sē(acc pl) in nāvem abderent.
   Von Skylla aber schwieg er, damit die Gefährten nicht ihre Pflicht vergaßen und sich im Schiff versteckten.
   But he said nothing about Scylla, so that his companions would not forget their duty and hide in the ship.
 
@@ -53,7 +53,7 @@ sentences: |
   Die Übrigen retteten das Schiff aus der Meerenge, indem sie mit aller Kraft ruderten.
   The others got the ship out of the straits by rowing with all their strength.
 
-  Ita interitum(interitus) effūgērunt; Ulixēs autem in tot errōribus(abl) nihil(acc) trīstius(acc) vīdisse trāditur.
+  Ita interitum(interitus) effūgērunt; Ulixēs autem in omnibus(abl m) errōribus(abl) suīs(abl m) nihil(acc) trīstius(acc) vīdisse trāditur.
   So entkamen sie dem Untergang; Odysseus aber soll auf all seinen Irrfahrten nichts Traurigeres gesehen haben.
   Thus they escaped destruction; but Ulysses is said to have seen nothing sadder in all his wanderings.
 questions: |
