@@ -1,6 +1,8 @@
 title: Helvētiī
-topic: Lange Perioden | Long periods
-complete: false
+topic: Lange Perioden | Long sentences
+complete: true
 syntax: true
 drills:
-  - verb impf/plup subj
+  - incolere/praemittere/intercludere/hiemare/pacare/populari/demere/concipere impf/plup subj
+  - praemittere/intercludere/pacare/recreare/populari/suspendere perf ptcp abl
+  - praemittere/intercludere/hiemare/recreare/demere/concipere/suspendere perf/plup
