@@ -1,6 +1,8 @@
 title: Britannia
 topic: Historisches Präsens | Historic present
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb pres/perf ptcp
+  - transportare/subducere/cohortari/desilire/adoriri/subsequi/quatere/sistere pres 3
+  - transportare/tardare/cohortari/desilire/subsequi/quatere pres ptcp
+  - transportare/appellere/subducere/cohortari/adoriri/subsequi perf ptcp
