@@ -1,6 +1,8 @@
 title: Coniūrātiō
 topic: Historischer Infinitiv | Historic infinitive
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb inf act/pass
+  - sollicitare/concitare/tractare/coercere/trucidare pres inf pass
+  - sollicitare/largiri/concitare/coercere/eloqui/procurrere/cubare impf 3
+  - largiri/tractare/coercere/patefacere/eloqui/trucidare perf/fut ptcp acc
