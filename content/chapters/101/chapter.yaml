@@ -1,6 +1,8 @@
 title: In Verrem
 topic: Stilmittel | Figures of speech
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb subj
+  - excusare/reservare/saevire/extendere/vadere/excludere pres/impf subj
+  - excusare/reservare/extendere/excludere perf/plup subj
+  - nefarius+accusator perspicuus+testimonium ingeniosus+defensio turpis+quaestus
