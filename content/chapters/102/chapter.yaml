@@ -1,6 +1,8 @@
 title: Vesuvius
 topic: Briefe und Daten | Letters and dates
-complete: false
+complete: true
 syntax: true
 drills:
-  - verb impf/plup
+  - kalendae/nonae acc/abl
+  - signare/recumbere/flagitare/collabi/spirare/abscedere/compellere/invocare impf/plup
+  - hodiernus+epistula hesternus+eruptio densus+caligo ater+nubes
