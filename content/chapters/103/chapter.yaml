@@ -1,6 +1,8 @@
 title: Dē tempore
 topic: Vergleichssätze | Comparison clauses
-complete: false
+complete: true
 syntax: true
 drills:
-  - adjective comp
+  - tantus+iactura talis+exemplum quantus+similitudo qualis+ultio
+  - tranquillus/securus/otiosus/sublimis comp
+  - terere/reparare/vindicare/disputare/castigare/comprimere/inscribere pres/perf subj
