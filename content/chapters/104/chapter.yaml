@@ -1,3 +1,3 @@
 title: Catilīna
 topic: Wiederholung | Recap
-complete: false
+complete: true
