@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import type { ColorName } from "@/constants/colors";
@@ -35,6 +36,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const valueText = value && (
+    <Text variant="callout" color="textMuted" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -49,13 +56,10 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
         {children}
       </View>
-      {value && (
-        <Text variant="callout" color="textMuted" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing ??
         (onPress && (
           <Icon name={isExpanded ? "chevronDown" : "chevronRight"} size={18} color="textMuted" />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { Avatar } from "@/components/avatar";
 import { Text } from "@/components/text";
 import { SPACING } from "@/constants/layout";
@@ -15,6 +16,7 @@ type MemberRowProps = { member: LeagueMember; outcome: Outcome; isOwn: boolean }
 export function MemberRow({ member, outcome, isOwn }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { position, weeklyXp: xp } = member;
   const name = isOwn ? t("league.you") : member.displayName;
   const font = isOwn ? "bold" : "regular";
@@ -29,12 +31,14 @@ export function MemberRow({ member, outcome, isOwn }: MemberRowProps): ReactNode
         {position}
       </Text>
       <Avatar learner={member} />
-      <Text font={font} numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="callout" font={font} color="textMuted">
-        {t("common.xp", { xp })}
-      </Text>
+      <View style={[styles.flexible, !isLargeText && styles.inline]}>
+        <Text font={font} numberOfLines={1} style={!isLargeText && styles.flexible}>
+          {name}
+        </Text>
+        <Text variant="callout" font={font} color="textMuted">
+          {t("common.xp", { xp })}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   position: { minWidth: 22 },
-  name: { flex: 1 },
+  flexible: { flex: 1 },
+  inline: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { SpeechBubble } from "@/components/speech-bubble";
 import { SPACING } from "@/constants/layout";
 import type { MascotPose } from "@/domain/mascot";
@@ -11,11 +12,23 @@ type MascotRowProps = { pose: MascotPose; onPress?: () => void; children: ReactN
 
 const MAX_MASCOT_SIZE = 116;
 const MASCOT_WIDTH_FRACTION = 0.28;
+const STACKED_MASCOT_SIZE = 72;
 
-/** The mascot with a speech bubble to his right. */
+/** The mascot with a speech bubble to his right, or above him when the text is large. */
 export function MascotRow({ pose, onPress, children }: MascotRowProps): ReactNode {
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
+  if (isLargeText) {
+    return (
+      <View>
+        <SpeechBubble tail="bottom" tailOffset={STACKED_MASCOT_SIZE / 2} onPress={onPress}>
+          {children}
+        </SpeechBubble>
+        <LearnerMascot pose={pose} size={STACKED_MASCOT_SIZE} />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       <LearnerMascot pose={pose} size={Math.min(MAX_MASCOT_SIZE, width * MASCOT_WIDTH_FRACTION)} />

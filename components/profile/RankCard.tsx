@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { Card } from "@/components/card";
 import { Mascot } from "@/components/mascot";
 import { ProgressBar } from "@/components/progress-bar";
@@ -13,15 +14,16 @@ type RankCardProps = { displayName: string; totalXp: number };
 
 export function RankCard({ displayName, totalXp }: RankCardProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { rank, nextRank, remainingXp, fraction } = getRankProgress(totalXp);
   const progressText = nextRank
     ? t("profile.nextRank", { xp: remainingXp, rank: t(`common.ranks.${nextRank}`) })
     : t("profile.highestRank");
 
   return (
-    <Card style={styles.card}>
+    <Card style={!isLargeText && styles.card}>
       <Mascot pose="idle" rank={rank} size={116} />
-      <View style={styles.details}>
+      <View style={!isLargeText && styles.details}>
         <Text role="heading" variant="title">
           {displayName}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { SPACING } from "@/constants/layout";
 
 import { Tile } from "./Tile";
@@ -21,8 +22,10 @@ export function TileGroup<Value>({
   onChange,
   direction = "row",
 }: TileGroupProps<Value>): ReactNode {
+  const flexDirection = useIsLargeText() ? "column" : direction;
+
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { flexDirection: direction }]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, { flexDirection }]}>
       {options.map((option) => (
         <Tile
           key={option.label}
@@ -32,7 +35,7 @@ export function TileGroup<Value>({
           caption={option.caption}
           state={option.value === value ? "selected" : "default"}
           onPress={() => onChange(option.value)}
-          style={direction === "row" && styles.rowTile}
+          style={flexDirection === "row" && styles.rowTile}
         />
       ))}
     </View>

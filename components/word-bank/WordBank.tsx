@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { withLazyMount } from "@/components/tab-navigator";
 import { Button, IconButton } from "@/components/button";
 import { LearnerMascot } from "@/components/learner-mascot";
@@ -22,6 +23,7 @@ import { useWordSearch } from "./useWordSearch";
 export const WordBank = withLazyMount(function WordBank(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { course } = useServices();
   const reachedWords = course.getReachedWords(
     useProgressStore((state) => state.highestOpenChapterId)
@@ -53,7 +55,7 @@ export const WordBank = withLazyMount(function WordBank(): ReactNode {
                 : t("words.count", { count: result.words.length })}
             </Text>
           </View>
-          <LearnerMascot pose="read" size={72} />
+          {!isLargeText && <LearnerMascot pose="read" size={72} />}
         </View>
         <TextField
           label={t("words.search")}
