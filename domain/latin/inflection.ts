@@ -73,13 +73,32 @@ export const getParadigm = memoize((lexeme: Lexeme): Paradigm => {
   }
 });
 
+const getAlternativeLexemes = memoize((lexeme: Lexeme): Lexeme[] =>
+  (lexeme.alternativeParts ?? []).map((principalParts) => ({ ...lexeme, principalParts }))
+);
+
+/** Returns the forms with `tags` for each set of principal parts, the taught set first. */
+export function generateFormSets(lexeme: Lexeme, tags: readonly Tag[] = []): Form[][] {
+  return [lexeme, ...getAlternativeLexemes(lexeme)].map((source) =>
+    generateForms(getParadigm(source), source.principalParts[0], tags)
+  );
+}
+
+function mergeSpellings(forms: Form[], alternativeForms: Form[]): Form[] {
+  const variantsByKey = new Map(alternativeForms.map(({ key, spellings }) => [key, spellings]));
+  return forms.map((form) => ({
+    ...form,
+    spellings: [...new Set(form.spellings.concat(variantsByKey.get(form.key) ?? []))],
+  }));
+}
+
 /** Returns every form of `lexeme`. */
 export function inflectLexeme(lexeme: Lexeme): readonly Form[] {
   const cachedForms = formCache.get(lexeme);
   if (cachedForms) {
     return cachedForms;
   }
-  const forms = generateForms(getParadigm(lexeme), lexeme.principalParts[0]);
+  const forms = generateFormSets(lexeme).reduce(mergeSpellings);
   if (formCache.size >= FORM_CACHE_SIZE) {
     const [oldestLexeme] = formCache.keys();
     formCache.delete(oldestLexeme);
@@ -93,7 +112,7 @@ export function inflectLexeme(lexeme: Lexeme): readonly Form[] {
  * superlatives and derived adverbs match only if `tags` asks for them.
  */
 export function findForms(lexeme: Lexeme, tags: readonly Tag[]): Form[] {
-  const forms = generateForms(getParadigm(lexeme), lexeme.principalParts[0], tags);
+  const forms = generateFormSets(lexeme, tags).reduce(mergeSpellings);
   return forms.filter((form) => matchesQuery(form, tags));
 }
 

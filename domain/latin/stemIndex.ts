@@ -1,11 +1,12 @@
-import { inflectLexeme } from "./inflection";
+import { generateFormSets } from "./inflection";
 import { foldLetters, getCommonPrefix } from "./spelling";
 import type { Lexeme, StemIndex } from "./types";
 
 /** Returns the "|"-delimited endings of all spellings of `lexeme`, by folded stem. */
 function collectEndings(lexeme: Lexeme): Map<string, string> {
   const endingsByStem = new Map<string, Set<string>>();
-  for (const form of inflectLexeme(lexeme)) {
+  // Unmerged forms keep the stems of the alternative parts, which share the usual ending sets.
+  for (const form of generateFormSets(lexeme).flat()) {
     for (const spelling of form.spellings) {
       const stem = getCommonPrefix(form.stem, spelling) || spelling;
       const endings = endingsByStem.get(stem) ?? new Set();

@@ -81,6 +81,10 @@ export const LEXEME_FLAGS = [
   "noAdverb",
   /** Verb whose passive is impersonal only (ventum est). */
   "intransitive",
+  /** Verb whose object is a thing, so that its passive has no first or second person (bibere). */
+  "thirdPersonPassive",
+  /** Verb whose subject is a thing, so that it has no first or second person (accidere). */
+  "thirdPersonOnly",
   /** Verb without a finite passive or passive infinitive. */
   "noPassive",
   /** Verb without an imperative (dēbēre). */
@@ -105,6 +109,8 @@ export type Lexeme = {
   readonly pos: PartOfSpeech;
   /** Written in full, in NFC with macra. The first is the lemma; "-" is a missing part. */
   readonly principalParts: readonly string[];
+  /** Other complete sets of principal parts (epistola, epistolae). Their forms pass as variants. */
+  readonly alternativeParts?: readonly (readonly string[])[];
   /** Required for nouns and proper nouns. */
   readonly gender?: NounGender;
   readonly flags?: readonly LexemeFlag[];

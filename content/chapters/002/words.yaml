@@ -35,7 +35,7 @@ porta:
   de: Tor | Stadttor, Pforte, Tür
   en: gate | city gate, door, entrance
 exspectare:
-  verb: exspectāre, exspectō, exspectāvī, exspectātum
+  verb: exspectāre/expectāre, exspectō/expectō, exspectāvī/expectāvī, exspectātum/expectātum
   de: erwarten, warten (auf) | abwarten
   en: wait (for), expect | await
 in:

@@ -45,7 +45,7 @@ praebere:
   de: hinhalten, geben, gewähren | reichen, darreichen, bieten, anbieten, darbieten, zeigen, erweisen, liefern
   en: offer, provide | hold out, give, supply, show, furnish, present
 appropinquare:
-  verb: appropinquāre, appropinquō, appropinquāvī, appropinquātum + dat
+  verb: appropinquāre/adpropinquāre, appropinquō/adpropinquō, appropinquāvī/adpropinquāvī, appropinquātum/adpropinquātum + dat
   de: sich nähern | nähern, nahen, näher kommen, näherkommen, herankommen, herannahen, sich annähern
   en: approach, come near (to) | draw near (to), near, come closer, come close (to), get closer
 turba:

@@ -79,7 +79,7 @@ quam:
   de: wie, als
   en: how, as, than
 deinde:
-  adv: deinde
+  adv: deinde/dein
   de: dann, darauf | danach, daraufhin, hierauf, anschließend, sodann, ferner
   en: then, next | afterwards, afterward, after that, thereupon, secondly
   pronunciation: dein'.de
@@ -97,7 +97,7 @@ superare:
   de: übertreffen, besiegen, überwinden | überragen, überlegen sein, schlagen, bezwingen, überwältigen, siegen
   en: surpass, overcome, defeat | outdo, overpower, beat, conquer, exceed, excel
 temptare:
-  verb: temptāre, temptō, temptāvī, temptātum
+  verb: temptāre/tentāre, temptō/tentō, temptāvī/tentāvī, temptātum/tentātum
   de: versuchen, prüfen, angreifen | probieren, ausprobieren, erproben, testen, auf die Probe stellen, betasten
   en: try, test, attack | attempt, try out, put to the test, tempt
 tam:

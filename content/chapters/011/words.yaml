@@ -57,7 +57,7 @@ dolus:
   de: List, Täuschung | Betrug, Trick, Hinterlist, Arglist, Streich
   en: trick, deceit | trickery, cunning, deception, fraud, guile, ruse
 numquam:
-  adv: numquam
+  adv: numquam/nunquam
   de: nie, niemals
   en: never | at no time, not ever
 

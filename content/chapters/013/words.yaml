@@ -95,7 +95,7 @@ vivere:
   de: leben | am Leben sein
   en: live, be alive
 colligere:
-  verb: colligere, colligō, collēgī, collēctum
+  verb: colligere/conligere, colligō/conligō, collēgī/conlēgī, collēctum/conlēctum
   de: sammeln | einsammeln, aufsammeln, auflesen, versammeln, zusammentragen
   en: collect, gather | gather together, assemble, pick up, bring together
 annus:

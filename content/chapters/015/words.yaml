@@ -78,7 +78,7 @@ tergum:
   de: Rücken | Rückseite
   en: back | rear
 quamquam:
-  conj: quamquam
+  conj: quamquam/quanquam
   de: obwohl, obgleich | obschon, wenn auch, auch wenn, wenngleich
   en: although | though, even though
 

@@ -36,7 +36,7 @@ vendere:
   de: verkaufen
   en: sell
 ostendere:
-  verb: ostendere, ostendō, ostendī, ostentum
+  verb: ostendere, ostendō, ostendī, ostentum/ostēnsum
   de: zeigen, darlegen | erklären, vorzeigen, entgegenhalten
   en: show, point out | display, reveal, make clear
 
@@ -63,11 +63,11 @@ solum:
   en: only | merely, just, alone
 
 adesse:
-  verb: adesse, adsum, adfuī + dat
+  verb: adesse, adsum, adfuī/affuī + dat
   de: da sein, helfen (mit Dat.) | dasein, anwesend sein, dabei sein, beistehen, hier sein
   en: be here, be present, help (with dat.) | be there, assist, support, stand by, attend
 abesse:
-  verb: abesse, absum, āfuī
+  verb: abesse, absum, āfuī/abfuī
   de: abwesend sein, entfernt sein, fehlen | weg sein, fort sein, nicht da sein, fern sein
   en: be absent, be away | be distant, be out, be missing, be far away
 deesse:

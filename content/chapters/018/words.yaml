@@ -20,7 +20,7 @@ umbra:
   en: shade, shadow | ghost
 
 vulpes:
-  noun: vulpēs, vulpis f.
+  noun: vulpēs/vulpis, vulpis f.
   de: Fuchs | Füchsin
   en: fox | vixen
 callidus:

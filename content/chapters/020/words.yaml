@@ -45,7 +45,7 @@ lupa:
   de: Wölfin
   en: she-wolf | she wolf, female wolf, wolf
 alere:
-  verb: alere, alō, aluī, altum
+  verb: alere, alō, aluī, altum/alitum
   de: ernähren, großziehen | nähren, füttern, aufziehen, fördern
   en: feed, nourish, rear | support, raise, nurse, bring up
 pastor:

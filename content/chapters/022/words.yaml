@@ -45,7 +45,7 @@ poscere:
   de: fordern, verlangen
   en: demand, ask for | request, require, call for
 parcere:
-  verb: parcere, parcō, pepercī, parsūrus + dat
+  verb: parcere, parcō, pepercī/parsī, parsūrus + dat
   de: verschonen, schonen, sparen | Rücksicht nehmen
   en: spare, use sparingly | show mercy, show mercy to, be sparing
 pax:
@@ -84,7 +84,7 @@ denique:
   en: finally, in short | at last, lastly, in the end, eventually
 
 ascendere:
-  verb: ascendere, ascendō, ascendī, ascēnsum
+  verb: ascendere/adscendere, ascendō/adscendō, ascendī/adscendī, ascēnsum/adscēnsum
   de: hinaufsteigen, besteigen | steigen, ersteigen, aufsteigen, emporsteigen, klettern, hinaufklettern
   en: climb, go up | ascend, climb up, mount, board
 vertere:

@@ -7,7 +7,7 @@ suus:
   de: sein (eigener), ihr (eigener) | seine, ihre, sein eigenes, ihr eigenes, eigen
   en: his (own), her (own), its (own), their (own) | own, one's own
 aspicere:
-  verb: aspicere, aspiciō, aspexī, aspectum
+  verb: aspicere/adspicere, aspiciō/adspiciō, aspexī/adspexī, aspectum/adspectum
   de: ansehen, erblicken | anschauen, anblicken, betrachten, sehen
   en: look at, catch sight of | see, behold, observe, look, gaze at
 diligere:

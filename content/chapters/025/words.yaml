@@ -120,6 +120,6 @@ dubitare:
   de: zweifeln, zögern (mit Infinitiv) | bezweifeln, Bedenken haben, zaudern, schwanken
   en: doubt, hesitate (with an infinitive) | be in doubt, be uncertain, be doubtful, have doubts, waver
 umquam:
-  adv: umquam
+  adv: umquam/unquam
   de: jemals | je, irgendwann, irgendeinmal
   en: ever | at any time

@@ -3,7 +3,7 @@ thermae:
   de: Thermen, Badeanlage | Therme, Bad, Bäder, warme Bäder, Badeanstalt, Badehaus, öffentliches Bad
   en: (public) baths | hot baths, bathhouse, bath house, thermae, thermal baths
 lavare:
-  verb: lavāre, lavō, lāvī, lautum
+  verb: lavāre, lavō, lāvī, lautum/lavātum/lōtum
   de: waschen, baden | abwaschen, reinigen, spülen
   en: wash, bathe | clean, bath
 natare:
@@ -36,7 +36,7 @@ deponere:
   de: ablegen, niederlegen, aufgeben | abstellen, hinlegen, absetzen, weglegen, hinterlegen, ausziehen
   en: put down, take off, give up | lay down, lay aside, put aside, set down, deposit
 cotidie:
-  adv: cotīdiē
+  adv: cotīdiē/cottīdiē
   de: täglich, jeden Tag | Tag für Tag, tagtäglich
   en: every day, daily | each day, day by day
 

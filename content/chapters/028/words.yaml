@@ -20,7 +20,7 @@ nuptiae:
   en: wedding | marriage, nuptials
 
 simulatque:
-  conj: simulatque
+  conj: simulatque/simul atque/simulac/simul ac
   de: sobald | sowie, sobald als
   en: as soon as | once, the moment that
 consistere:
@@ -74,7 +74,7 @@ divitiae:
   de: Reichtum, Schätze | Reichtümer, Vermögen, Wohlstand
   en: riches, wealth | fortune, treasures
 coniunx:
-  noun: coniūnx, coniugis m./f.
+  noun: coniūnx/coniux, coniugis m./f.
   de: Ehefrau, Ehemann | Gattin, Gatte, Gemahlin, Gemahl, Frau, Mann, Ehepartner, Ehepartnerin
   en: wife, husband | spouse, partner, consort
 iudicare:

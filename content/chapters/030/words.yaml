@@ -21,7 +21,7 @@ mirus:
   overrides: {comp: "", superl: ""}
 
 quomodo:
-  adv: quōmodo
+  adv: quōmodo/quō modō
   de: wie?, auf welche Weise? | auf welche Art, auf welche Art und Weise
   en: how?, in what way? | by what means, in what manner
 quando:
@@ -33,7 +33,7 @@ solvere:
   de: lösen, bezahlen | losbinden, auflösen, befreien, zahlen, losmachen, öffnen
   en: untie, solve, pay | loosen, release, undo, free, set free, loose, cast off
 reperire:
-  verb: reperīre, reperiō, repperī, repertum
+  verb: reperīre, reperiō, repperī/reperī, repertum
   de: finden, wiederfinden, herausfinden | entdecken, auffinden, erfahren, ermitteln, erfinden
   en: find, discover | find out, find again, learn, invent
 ratio:
@@ -85,7 +85,7 @@ tertius:
   en: third | 3rd
 
 quare:
-  adv: quārē
+  adv: quārē/quā rē
   de: weshalb?, wodurch?, deshalb (als Satzanschluss) | warum, weswegen, wieso, daher, darum, deswegen
   en: why?, therefore (linking sentences) | for what reason, how, for which reason, and so, for this reason, wherefore
 accusare:

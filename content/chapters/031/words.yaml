@@ -50,7 +50,7 @@ comes:
   de: Begleiter, Gefährte | Begleiterin, Gefährtin, Kamerad, Weggefährte
   en: companion, comrade | attendant, follower, fellow traveller, fellow traveler
 umerus:
-  noun: umerus, umerī m.
+  noun: umerus/humerus, umerī/humerī m.
   de: Schulter | Oberarm
   en: shoulder | upper arm
 fatum:

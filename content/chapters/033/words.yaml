@@ -28,7 +28,7 @@ brevis:
   de: kurz | knapp
   en: short, brief | concise
 epistula:
-  noun: epistula, epistulae f.
+  noun: epistula/epistola, epistulae/epistolae f.
   de: Brief | Schreiben
   en: letter (to someone) | epistle
 sustinere:
@@ -53,7 +53,7 @@ auris:
   de: Ohr | Gehör
   en: ear
 adulescens:
-  noun: adulēscēns, adulēscentis m.
+  noun: adulēscēns/adolēscēns, adulēscentis/adolēscentis m.
   de: junger Mann, Jugendlicher | Jüngling, Heranwachsender, junge Mann, Jugendliche, jung
   en: young man, youth | adolescent, young person, teenager, young
 praestare:

@@ -108,10 +108,9 @@ vetus:
   en: old | ancient, former, long-standing, aged
 
 honor:
-  noun: honor, honōris m.
+  noun: honor/honōs, honōris m.
   de: Ehre, Ehrenamt | Ehrung, Amt, Ansehen, Auszeichnung
   en: honour, public office | honor, office, esteem, respect, distinction
-  overrides: {nom sg: "honor, honōs", voc sg: "honor, honōs"}
 beneficium:
   noun: beneficium, beneficiī n.
   de: Wohltat, Gefallen | Gefälligkeit, gute Tat, Gunst, Dienst
@@ -125,6 +124,6 @@ censere:
   de: meinen, schätzen, beschließen | der Ansicht sein, der Meinung sein, glauben, denken, einschätzen, beantragen, stimmen (für)
   en: think, assess, vote (for) | be of the opinion, believe, consider, judge, estimate, propose, recommend, decree
 dives:
-  adj: dīves, dīvitis
+  adj: dīves, dīvitis/dītis
   de: reich | wohlhabend, vermögend
   en: rich, wealthy | well-off, affluent

@@ -70,22 +70,9 @@ caedes:
   de: Mord, Blutbad | Ermordung, Gemetzel, Tötung, Totschlag, Morden
   en: murder, slaughter | killing, massacre, bloodshed, bloodbath, carnage
 dextera:
-  noun: dextera, dexterae f.
+  noun: dextera/dextra, dexterae/dextrae f.
   de: rechte Hand, (die) Rechte
   en: right hand | right
-  overrides:
-    nom sg: dextera, dextra
-    gen sg: dexterae, dextrae
-    dat sg: dexterae, dextrae
-    acc sg: dexteram, dextram
-    abl sg: dexterā, dextrā
-    voc sg: dextera, dextra
-    nom pl: dexterae, dextrae
-    gen pl: dexterārum, dextrārum
-    dat pl: dexterīs, dextrīs
-    acc pl: dexterās, dextrās
-    abl pl: dexterīs, dextrīs
-    voc pl: dexterae, dextrae
 laedere:
   verb: laedere, laedō, laesī, laesum
   de: verletzen, beschädigen, kränken | beleidigen, schaden, schädigen, verwunden, wehtun
@@ -121,7 +108,7 @@ aedes:
   de: Tempel, (Plural) Haus | Gebäude, Wohnhaus, Gemach
   en: temple, (plural) house | shrine, building, dwelling, room
 apparere:
-  verb: appārēre, appāreō, appāruī, appāritūrus; intransitive
+  verb: appārēre/adpārēre, appāreō/adpāreō, appāruī/adpāruī, appāritūrus/adpāritūrus; intransitive
   de: erscheinen, sich zeigen, offensichtlich sein | sichtbar werden, auftauchen, zum Vorschein kommen, klar sein, offenkundig sein
   en: appear, be evident | become visible, be visible, show oneself, be clear, be obvious, be apparent
 facinus:
@@ -133,6 +120,6 @@ audacia:
   de: Kühnheit, Frechheit | Wagemut, Mut, Verwegenheit, Dreistigkeit, Tollkühnheit
   en: boldness, daring, audacity | courage, recklessness, insolence, cheek
 tamquam:
-  adv: tamquam
+  adv: tamquam/tanquam
   de: wie, gleichsam, als ob | so wie, sozusagen, wie wenn, als wenn, gleichwie
   en: like, just as, as if | as, as though, as it were, so to speak, just like

@@ -57,7 +57,7 @@ diligens:
   de: sorgfältig, gewissenhaft | genau, gründlich, aufmerksam, fleißig, umsichtig, sorgsam
   en: careful, diligent | conscientious, attentive, thorough, hard-working
 sicut:
-  adv: sīcut
+  adv: sīcut/sīcutī
   de: so wie, wie | gleichwie, ebenso wie, genauso wie, gleichsam
   en: just as, like | as, just like, as it were
 
@@ -66,7 +66,7 @@ mortalis:
   de: sterblich, (als Substantiv) Mensch | vergänglich, Sterblicher, menschlich
   en: mortal, (as a noun) human being | human, man, perishable
 immortalis:
-  adj: immortālis, immortāle; noComparison
+  adj: immortālis/inmortālis, immortāle/inmortāle; noComparison
   de: unsterblich | unvergänglich, ewig
   en: immortal | undying, everlasting, eternal, deathless
 omen:
@@ -116,7 +116,7 @@ extra:
   de: außerhalb (von) | außer, außen, aus … hinaus
   en: outside | beyond, outside of, out of
 tendere:
-  verb: tendere, tendō, tetendī, tentum
+  verb: tendere, tendō, tetendī, tentum/tēnsum
   de: ausstrecken, spannen, streben (nach) | strecken, ausspannen, dehnen, eilen, ziehen
   en: stretch (out), head (for), strive | extend, hold out, spread, aim, make for, make one's way
 restituere:

@@ -70,7 +70,7 @@ vetare:
   de: verbieten | untersagen, nicht erlauben, verhindern
   en: forbid | prohibit, ban, order not to, tell not to, veto
 rursus:
-  adv: rūrsus
+  adv: rūrsus/rūrsum
   de: wieder, von Neuem | wiederum, erneut, noch einmal, abermals, zurück, nochmals
   en: again, once more | back, back again, once again, anew, in turn
 superus:
@@ -121,6 +121,6 @@ bonum:
   de: (das) Gut, (das) Gute, (Plural) Besitz | Güter, Hab und Gut, Vermögen, Vorteil, Wohl, Gutes
   en: good (thing), blessing, (plural) goods | property, possessions, advantage, benefit
 exstinguere:
-  verb: exstinguere, exstinguō, exstīnxī, exstīnctum
+  verb: exstinguere/extinguere, exstinguō/extinguō, exstīnxī/extīnxī, exstīnctum/extīnctum
   de: löschen, auslöschen, vernichten | ausmachen, tilgen, töten
   en: put out, extinguish, destroy | quench, wipe out, kill

@@ -25,11 +25,11 @@ fossa:
   de: Graben | Kanal, Grube
   en: ditch, trench | moat, channel
 arena:
-  noun: arēna, arēnae f.
+  noun: arēna/harēna, arēnae/harēnae f.
   de: Sand, Kampfplatz | Arena, Sandplatz, Kampfbahn
   en: sand, arena
 miscere:
-  verb: miscēre, misceō, miscuī, mixtum
+  verb: miscēre, misceō, miscuī, mixtum/mistum
   de: mischen, verwirren | vermischen, mengen, vermengen, durcheinanderbringen, in Verwirrung bringen
   en: mix, confuse | mingle, blend, mix up, stir up, throw into confusion
 addere:
@@ -63,7 +63,7 @@ super:
   en: over, above, on top of | on, upon, beyond, onto
 
 exstruere:
-  verb: exstruere, exstruō, exstrūxī, exstrūctum
+  verb: exstruere/extruere, exstruō/extruō, exstrūxī/extrūxī, exstrūctum/extrūctum
   de: errichten, aufschichten | bauen, erbauen, aufbauen, aufhäufen, auftürmen
   en: build, pile up | construct, erect, build up, put up, heap up, raise
 columna:

@@ -15,7 +15,7 @@ fames:
   de: Hunger, Hungersnot
   en: hunger, famine | starvation
 repellere:
-  verb: repellere, repellō, reppulī, repulsum
+  verb: repellere, repellō, reppulī/repulī, repulsum
   de: zurückschlagen, zurückstoßen, abweisen | zurücktreiben, zurückdrängen, vertreiben, abwehren, zurückweisen
   en: drive back, push back, reject | repel, repulse, drive away, drive off, beat back, ward off
 

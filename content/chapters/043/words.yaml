@@ -1,5 +1,5 @@
 vallis:
-  noun: vallis, vallis f.
+  noun: vallis/vallēs, vallis f.
   de: Tal
   en: valley | vale
 angustus:

@@ -41,7 +41,7 @@ paulum:
   en: a little | a bit, a little bit, slightly, somewhat, a little while, for a short while
 
 arcessere:
-  verb: arcessere, arcessō, arcessīvī, arcessītum
+  verb: arcessere/accersere, arcessō/accersō, arcessīvī/accersīvī, arcessītum/accersītum
   de: herbeirufen, holen (lassen) | herbeiholen, kommen lassen, rufen, rufen lassen, vorladen
   en: summon, send for | fetch, call, call in
 educere:

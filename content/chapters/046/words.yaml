@@ -29,7 +29,7 @@ equitatus:
   de: Reiterei | Kavallerie, Reiter
   en: cavalry | horsemen
 collocare:
-  verb: collocāre, collocō, collocāvī, collocātum
+  verb: collocāre/conlocāre, collocō/conlocō, collocāvī/conlocāvī, collocātum/conlocātum
   de: aufstellen, unterbringen | stellen, hinstellen, setzen, legen, ansiedeln, platzieren, stationieren
   en: place, station | put, position, set up, post, arrange, settle
 creber:
@@ -117,7 +117,7 @@ corripere:
   de: packen, an sich reißen | ergreifen, hastig ergreifen, schnappen, fassen, erfassen, befallen, tadeln
   en: seize, snatch up | grab, snatch, grasp, catch, rebuke
 attingere:
-  verb: attingere, attingō, attigī, attāctum
+  verb: attingere/adtingere, attingō/adtingō, attigī/adtigī, attāctum/adtāctum
   de: berühren, erreichen | anrühren, anfassen, angrenzen, grenzen an
   en: touch, reach | arrive at, border on, attain, touch on
 tacitus:

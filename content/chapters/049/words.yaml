@@ -62,11 +62,11 @@ sanare:
   en: heal, cure | make well, restore to health, remedy
 
 afficere:
-  verb: afficere, afficiō, affēcī, affectum
+  verb: afficere/adficere, afficiō/adficiō, affēcī/adfēcī, affectum/adfectum
   de: erfüllen (mit), versehen (mit) | ausstatten (mit), behandeln, antun, zufügen, einwirken (auf), beeinflussen
   en: fill (with a feeling), affect | fill with, affect with, treat (with), afflict (with), influence, move
 agnoscere:
-  verb: agnōscere, agnōscō, agnōvī, agnitum
+  verb: agnōscere/adgnōscere, agnōscō/adgnōscō, agnōvī/adgnōvī, agnitum/adgnitum
   de: wiedererkennen, erkennen, anerkennen | wieder erkennen, wahrnehmen
   en: recognise, acknowledge | recognize, identify, know again
 memor:

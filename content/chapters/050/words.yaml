@@ -78,7 +78,7 @@ agitare:
   de: treiben, (heftig) bewegen, überlegen | antreiben, jagen, hetzen, betreiben, schütteln, schwenken, erwägen, beunruhigen, hin und her bewegen
   en: drive, shake, consider | chase, hunt, toss, stir, stir up, move, wave, agitate, disturb, ponder, discuss
 magnopere:
-  adv: magnopere
+  adv: magnopere/magnō opere
   de: sehr, überaus | in hohem Maße, dringend, nachdrücklich, besonders, außerordentlich, heftig, stark
   en: greatly, very much | much, exceedingly, especially, particularly, earnestly, strongly
 

@@ -3,7 +3,7 @@ etsi:
   de: auch wenn, obwohl | wenn auch, obgleich, wenngleich, selbst wenn, obschon
   en: even if, although | though, even though
 exsilium:
-  noun: exsilium, exsiliī n.
+  noun: exsilium/exilium, exsiliī/exiliī n.
   de: Verbannung, Exil | Verbannungsort
   en: exile | banishment, place of exile
 custodia:

@@ -57,7 +57,7 @@ fundere:
   de: gießen, vergießen, (Feinde) zerstreuen | ausgießen, ausschütten, schütten, schlagen, in die Flucht schlagen, vertreiben, niederwerfen
   en: pour, shed, rout | pour out, scatter, spill, defeat, put to flight, spread
 sedecim:
-  num: sēdecim
+  num: sēdecim/sexdecim
   de: sechzehn | 16
   en: sixteen | 16
 
@@ -88,7 +88,7 @@ praeceptum:
   de: Vorschrift, Anweisung, Lehre | Regel, Befehl, Weisung, Gebot, Anordnung, Rat, Auftrag
   en: instruction, rule, teaching | order, command, precept, direction, advice, maxim, lesson
 explicare:
-  verb: explicāre, explicō, explicāvī, explicātum
+  verb: explicāre, explicō, explicāvī/explicuī, explicātum/explicitum
   de: erklären, entfalten | erläutern, darlegen, erörtern, ausbreiten, auseinanderfalten, aufrollen, entwickeln
   en: explain, unfold | set out, expound, spread out, unroll, deploy, disentangle
 plerumque:

@@ -11,7 +11,7 @@ instare:
   de: bedrängen, bevorstehen, drohen | zusetzen, drängen, nachdrängen, andrängen, bestehen (auf), verfolgen, nachsetzen
   en: press hard, be at hand, threaten | press, press on, press upon, pursue, insist, urge, be imminent, approach, loom
 irrumpere:
-  verb: irrumpere, irrumpō, irrūpī, irruptum; intransitive
+  verb: irrumpere/inrumpere, irrumpō/inrumpō, irrūpī/inrūpī, irruptum/inruptum; intransitive
   de: eindringen, hereinstürzen | einbrechen, einfallen, hineinstürzen, hineinstürmen, hereinstürmen, hereinbrechen
   en: break in, burst in | rush in, break into, burst into, rush into, invade, force one's way in
 strepitus:

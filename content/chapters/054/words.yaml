@@ -15,7 +15,7 @@ regnare:
   de: (als König) herrschen, König sein | regieren
   en: reign, be king | rule, govern
 colloquium:
-  noun: colloquium, colloquiī n.
+  noun: colloquium/conloquium, colloquiī/conloquiī n.
   de: Gespräch, Unterredung | Unterhaltung, Besprechung, Verhandlung
   en: conversation, talk | conference, discussion, parley, talks, meeting, interview, chat
 
@@ -28,40 +28,9 @@ instruere:
   de: aufstellen, ausrüsten, unterrichten | ausstatten, einrichten, ordnen, unterweisen, errichten, versehen, lehren
   en: draw up, equip, instruct | arrange, line up, deploy, marshal, fit out, furnish, prepare, teach, set up, build
 dexter:
-  adj: dexter, dextra, dextrum; noComparison
+  adj: dexter, dextra/dextera, dextrum/dexterum; noComparison
   de: (der) rechte, rechts | rechter, rechtes, recht, geschickt, günstig
   en: right, on the right | right-hand, right hand, skilful, skillful, favourable, favorable
-  overrides:
-    nom sg f: dextra, dextera
-    voc sg f: dextra, dextera
-    nom sg n: dextrum, dexterum
-    voc sg n: dextrum, dexterum
-    gen sg m: dextrī, dexterī
-    gen sg f: dextrae, dexterae
-    gen sg n: dextrī, dexterī
-    dat sg m: dextrō, dexterō
-    dat sg f: dextrae, dexterae
-    dat sg n: dextrō, dexterō
-    acc sg m: dextrum, dexterum
-    acc sg f: dextram, dexteram
-    acc sg n: dextrum, dexterum
-    abl sg m: dextrō, dexterō
-    abl sg f: dextrā, dexterā
-    abl sg n: dextrō, dexterō
-    nom pl m: dextrī, dexterī
-    nom pl f: dextrae, dexterae
-    nom pl n: dextra, dextera
-    voc pl m: dextrī, dexterī
-    voc pl f: dextrae, dexterae
-    voc pl n: dextra, dextera
-    gen pl m: dextrōrum, dexterōrum
-    gen pl f: dextrārum, dexterārum
-    gen pl n: dextrōrum, dexterōrum
-    dat pl: dextrīs, dexterīs
-    acc pl m: dextrōs, dexterōs
-    acc pl f: dextrās, dexterās
-    acc pl n: dextra, dextera
-    abl pl: dextrīs, dexterīs
 sinister:
   adj: sinister, sinistra, sinistrum; noComparison
   de: (der) linke, links | linker, linkes, link, ungünstig, unheilvoll

@@ -49,7 +49,7 @@ iurare:
   de: schwören | einen Eid leisten, einen Eid ablegen, einen Eid schwören, beschwören, geloben
   en: swear, take an oath | swear an oath, vow
 affirmare:
-  verb: affirmāre, affirmō, affirmāvī, affirmātum
+  verb: affirmāre/adfirmāre, affirmō/adfirmō, affirmāvī/adfirmāvī, affirmātum/adfirmātum
   de: versichern, behaupten, bekräftigen | beteuern, bestätigen
   en: declare, assert, confirm | affirm, maintain, state, assure, insist, claim
 scelestus:
@@ -57,7 +57,7 @@ scelestus:
   de: verbrecherisch, frevelhaft | ruchlos, verrucht, schurkisch, böse, kriminell, niederträchtig, Verbrecher, Schurke
   en: wicked, criminal | villainous, evil, infamous, villain, scoundrel
 hercle:
-  interj: hercle, hercule
+  interj: hercle/mehercle, hercule/mehercule
   de: beim Herkules!, wahrhaftig! | bei Herkules, beim Hercules, bei Gott, wirklich, fürwahr, wahrlich
   en: by Hercules!, indeed! | good heavens, by Jove, really, truly, certainly
 

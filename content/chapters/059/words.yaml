@@ -85,7 +85,7 @@ cingere:
   en: surround, encircle, gird | enclose, ring, encompass, wreathe, crown
 
 illustris:
-  adj: illūstris, illūstre; noAdverb
+  adj: illūstris/inlūstris, illūstre/inlūstre; noAdverb
   de: berühmt, hell | angesehen, bekannt, glänzend, strahlend, leuchtend, vornehm, bedeutend, klar
   en: famous, bright | illustrious, distinguished, renowned, brilliant, clear, well-known, shining
 adversarius:

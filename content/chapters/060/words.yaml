@@ -53,7 +53,7 @@ complures:
   de: mehrere, ziemlich viele | einige, etliche
   en: several, quite a few | a good many, a number of, many, some, quite a lot
 appetere:
-  verb: appetere, appetō, appetīvī, appetītum
+  verb: appetere/adpetere, appetō/adpetō, appetīvī/adpetīvī, appetītum/adpetītum
   de: erstreben, haben wollen, angreifen | streben nach, begehren, verlangen, verlangen nach, anstreben, trachten nach, greifen nach
   en: strive for, desire, attack | seek, strive after, long for, try to get, reach for, want, crave, aim at
 beatus:

@@ -80,7 +80,7 @@ proicere:
   de: hinwerfen, wegwerfen | vorwerfen, niederwerfen, werfen, nach vorn werfen, hinauswerfen, preisgeben
   en: throw down, throw away | throw, throw forward, throw out, fling, fling down, cast away, abandon
 prehendere:
-  verb: prehendere, prehendō, prehendī, prehēnsum
+  verb: prehendere/prēndere, prehendō/prēndō, prehendī/prēndī, prehēnsum/prēnsum
   de: ergreifen, fassen | packen, nehmen, anfassen, fangen, ertappen, greifen, erwischen
   en: seize, grasp | catch, grab, take hold of, take, snatch, catch hold of
 

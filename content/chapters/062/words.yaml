@@ -3,7 +3,7 @@ ferre:
   de: tragen, bringen, ertragen | aushalten, erdulden, dulden, berichten
   en: carry, bring, bear | endure, put up with, suffer, tolerate, take, report
 afferre:
-  verb: afferre, afferō, attulī, allātum
+  verb: afferre/adferre, afferō/adferō, attulī/adtulī, allātum/adlātum
   de: herbeibringen, bringen, melden | herbeitragen, mitbringen, herbringen, hinbringen, überbringen, holen, zufügen, verursachen
   en: bring (to), report | carry to, fetch, deliver, bring along, announce, cause
 auferre:
@@ -20,7 +20,7 @@ furtum:
   en: theft | robbery, stealing, stolen goods, trick
 
 referre:
-  verb: referre, referō, rettulī, relātum
+  verb: referre, referō, rettulī/retulī, relātum
   de: zurückbringen, berichten | zurücktragen, melden, überbringen, erzählen, wiederbringen, zurückgeben, vortragen, erwidern
   en: bring back, report | carry back, take back, tell, relate, return, give back, refer, reply
 offerre:
@@ -41,11 +41,11 @@ grandis:
   en: large, great | big, grand, huge, tall, important, full-grown, old
 
 inferre:
-  verb: īnferre, īnferō, intulī, illātum
+  verb: īnferre, īnferō, intulī, illātum/inlātum
   de: hineintragen, zufügen | hineinbringen, hereintragen, hereinbringen, antun, einflößen, einjagen, verursachen, beibringen
   en: carry in, inflict | bring in, carry into, bring into, cause, bring against, bring upon, inflict on
 conferre:
-  verb: cōnferre, cōnferō, contulī, collātum
+  verb: cōnferre, cōnferō, contulī, collātum/conlātum
   de: zusammentragen, vergleichen, (mit sē) sich begeben | zusammenbringen, sammeln, beitragen, vereinigen, hinbringen
   en: bring together, compare, (with sē) go | collect, gather, carry together, contribute, betake oneself, make one's way, confer
 situs:
@@ -78,7 +78,7 @@ fortitudo:
   de: Tapferkeit | Mut, Stärke, Unerschrockenheit
   en: bravery, courage | fortitude, valour, valor, strength
 iecur:
-  noun: iecur, iecoris n.
+  noun: iecur, iecoris/iecinoris n.
   de: Leber
   en: liver
 

@@ -50,7 +50,7 @@ coquere:
   de: kochen, backen | braten, garen, sieden, zubereiten
   en: cook, boil, bake | roast
 apponere:
-  verb: appōnere, appōnō, apposuī, appositum
+  verb: appōnere/adpōnere, appōnō/adpōnō, apposuī/adposuī, appositum/adpositum
   de: (Speisen) vorsetzen, dazustellen | auftischen, servieren, auftragen, hinstellen, dazulegen, hinzufügen, hinlegen, danebenstellen
   en: serve (food), put beside | set before, serve up, place near, put near, place beside, add, put before
 lac:
@@ -96,7 +96,7 @@ palus:
   de: Sumpf | Moor, Morast, Sumpfgebiet, Tümpel
   en: marsh, swamp | bog, fen, marshland, morass
 imprimis:
-  adv: imprīmīs
+  adv: imprīmīs/in prīmīs/inprīmīs
   de: vor allem, besonders | insbesondere, in erster Linie, hauptsächlich, vornehmlich, vor allen Dingen
   en: above all, especially | particularly, in particular, chiefly, first of all, mainly, in the first place
 considerare:

@@ -28,7 +28,7 @@ gustare:
   de: probieren, (eine Speise) kosten | schmecken, genießen, versuchen, verkosten
   en: taste, sample | try, have a taste of, enjoy, sip
 potare:
-  verb: pōtāre, pōtō, pōtāvī, pōtātum
+  verb: pōtāre, pōtō, pōtāvī, pōtātum/pōtum
   de: trinken, zechen | saufen, austrinken
   en: drink | drink up, drink heavily, tipple
 sitis:
@@ -87,7 +87,7 @@ asinus:
   de: Esel
   en: donkey | ass
 apportare:
-  verb: apportāre, apportō, apportāvī, apportātum
+  verb: apportāre/adportāre, apportō/adportō, apportāvī/adportāvī, apportātum/adportātum
   de: herbeibringen, herbeitragen | bringen, mitbringen, herbringen, herbeischaffen, heranbringen, hintragen, überbringen
   en: bring, carry (to) | bring along, fetch, bring to, deliver, convey
 lente:

@@ -101,12 +101,12 @@ iure:
   de: mit Recht, zu Recht | rechtmäßig, berechtigterweise, mit gutem Grund
   en: rightly, with good reason | justly, by right, rightfully, lawfully, justifiably, deservedly
 attinere:
-  verb: attinēre, attineō, attinuī, attentum; noPassive noImperative
+  verb: attinēre/adtinēre, attineō/adtineō, attinuī/adtinuī, attentum/adtentum; noPassive noImperative
   de: betreffen, angehen (mit ad) | sich beziehen (auf), gehören zu, sich erstrecken, festhalten, zurückhalten
   en: concern, relate to (with ad) | pertain (to), belong (to), matter, have to do with, hold back, detain
 
 salire:
-  verb: salīre, saliō, saluī; intransitive noPassive
+  verb: salīre, saliō, saluī/saliī; intransitive noPassive
   de: springen, hüpfen
   en: jump, leap | hop, spring, bound
 figere:
@@ -122,6 +122,6 @@ risus:
   de: Lachen, Gelächter | Lächeln, Spott
   en: laughter, laugh | smile, laughing, ridicule
 sescenti:
-  num: sēscentī, sēscentae, sēscenta
+  num: sēscentī/sexcentī, sēscentae/sexcentae, sēscenta/sexcenta
   de: sechshundert, unzählige | 600, zahllose
   en: six hundred, countless | 600, innumerable, hundreds of

@@ -41,7 +41,7 @@ ancora:
   en: anchor
 
 allicere:
-  verb: allicere, alliciō, allexī, allectum
+  verb: allicere/adlicere, alliciō/adliciō, allexī/adlexī, allectum/adlectum
   de: anlocken, für sich gewinnen | locken, verlocken, herbeilocken, anziehen, gewinnen, ködern
   en: lure, attract | entice, allure, tempt, win over, charm, draw
 suavis:

@@ -7,11 +7,11 @@ superbia:
   de: Hochmut, Stolz | Überheblichkeit, Übermut, Arroganz
   en: pride, haughtiness | arrogance, conceit
 irridere:
-  verb: irrīdēre, irrīdeō, irrīsī, irrīsum
+  verb: irrīdēre/inrīdēre, irrīdeō/inrīdeō, irrīsī/inrīsī, irrīsum/inrīsum
   de: auslachen, verspotten | verlachen, verhöhnen, spotten, sich lustig machen (über), lachen über
   en: laugh at, mock | ridicule, make fun of, jeer at, deride, scoff at
 totiens:
-  adv: totiēns
+  adv: totiēns/totiēs
   de: so oft | so viele Male, so häufig, ebenso oft
   en: so often, so many times | as often, that often, so frequently
 offendere:
@@ -24,7 +24,7 @@ evenire:
   de: geschehen, sich ereignen, (gut oder schlecht) ausgehen | passieren, vorkommen, eintreten, eintreffen, herauskommen, ablaufen
   en: happen, turn out | occur, come about, result, take place, come to pass, come out
 eiusmodi:
-  adv: eiusmodī
+  adv: eiusmodī/eius modī
   de: derartig, solch | von dieser Art, dieser Art, von der Art, solcher, so beschaffen, derart, so ein, solcherart
   en: of this kind, such | of that kind, of such a kind, of this sort, of that sort, of such a sort, like that
 anteponere:
@@ -32,7 +32,7 @@ anteponere:
   de: vorziehen, voranstellen | bevorzugen, den Vorzug geben, vorsetzen, stellen über, höher schätzen
   en: prefer, put before | place before, set before, put first, put above, value more, rank above
 arrogantia:
-  noun: arrogantia, arrogantiae f.; singularOnly
+  noun: arrogantia/adrogantia, arrogantiae/adrogantiae f.; singularOnly
   de: Überheblichkeit, Anmaßung | Arroganz, Hochmut, Dünkel, Stolz
   en: arrogance, presumption | conceit, haughtiness, pride, insolence
 quattuordecim:
@@ -57,7 +57,7 @@ arcus:
   de: Bogen | Regenbogen, Triumphbogen, Torbogen, Wölbung
   en: bow, arch | rainbow, arc, curve
 concurrere:
-  verb: concurrere, concurrō, concurrī, concursum; intransitive
+  verb: concurrere, concurrō, concurrī/concucurrī, concursum; intransitive
   de: zusammenlaufen, zusammenstoßen | herbeieilen, zusammenströmen, herbeilaufen, aufeinandertreffen, aneinandergeraten, zusammentreffen
   en: run together, clash | rush together, flock together, come running, gather, assemble, charge, collide, meet
 

@@ -3,7 +3,7 @@ praesertim:
   de: zumal, besonders | vor allem, insbesondere, namentlich
   en: especially, particularly | above all, in particular, chiefly
 exsul:
-  noun: exsul, exsulis m./f.
+  noun: exsul/exul, exsulis/exulis m./f.
   de: Verbannter | Verbannte, verbannt, Vertriebener, Flüchtling, heimatlos
   en: exile (a person), outcast | banished person, exiled person, exiled, banished, refugee
 abdere:
@@ -100,7 +100,7 @@ pellis:
   de: Fell, Haut | Pelz, Vlies, Tierhaut, Leder
   en: skin, hide, fleece | pelt, fur, animal skin, leather
 circumire:
-  verb: circumīre, circumeō, circumiī, circumitum
+  verb: circumīre/circuīre, circumeō/circueō, circumiī/circuiī, circumitum/circuitum
   de: herumgehen (um), umgehen, umzingeln | umrunden, umringen, umgeben, umhergehen, einschließen, umkreisen, gehen um
   en: go round, surround | go around, walk round, walk around, encircle, circle, enclose
 

@@ -24,7 +24,7 @@ necne:
   de: oder nicht | oder ob nicht
   en: or not
 quamobrem:
-  adv: quamobrem
+  adv: quamobrem/quam ob rem
   de: weshalb, (am Satzanfang) deshalb | warum, weswegen, wieso, aus welchem Grund, deswegen, daher, darum, aus diesem Grund
   en: why, for what reason, (starting a sentence) therefore | wherefore, for which reason, for this reason, for that reason, that is why, and so
 cubiculum:
@@ -41,7 +41,7 @@ lucerna:
   en: lamp, oil lamp | lantern
 
 quotiens:
-  adv: quotiēns
+  adv: quotiēns/quotiēs
   de: wie oft, sooft | wie viele Male, wievielmal, so oft wie, jedes Mal wenn, immer wenn, wie häufig
   en: how often, as often as | how many times, whenever, every time, as many times as
 nocturnus:
@@ -62,7 +62,7 @@ pallidus:
   en: pale | pallid, wan, ashen
 
 quemadmodum:
-  adv: quemadmodum
+  adv: quemadmodum/quem ad modum
   de: wie, auf welche Weise | auf welche Art, auf welche Art und Weise, so wie
   en: how, in what way, (just) as | in what manner, by what means
 vestigium:

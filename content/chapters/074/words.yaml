@@ -100,7 +100,7 @@ fera:
   de: wildes Tier | Wild, Wildtier, Raubtier, Bestie, Tier
   en: wild animal, wild beast | beast, animal
 immanis:
-  adj: immānis, immāne; noAdverb
+  adj: immānis/inmānis, immāne/inmāne; noAdverb
   de: riesig, ungeheuer, schrecklich | gewaltig, ungeheuer groß, ungeheuerlich, entsetzlich, furchtbar, unmenschlich, wild, grausam
   en: huge, monstrous, savage | enormous, immense, vast, gigantic, frightful, brutal, inhuman, terrible
 

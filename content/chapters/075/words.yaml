@@ -24,7 +24,7 @@ uti:
   de: benutzen, gebrauchen | verwenden, nutzen, anwenden, benützen, Gebrauch machen (von), sich bedienen
   en: use (with abl.) | make use of, employ, utilise, utilize, enjoy
 frui:
-  verb: fruī, fruor, frūctus sum + abl
+  verb: fruī, fruor, frūctus sum/fruitus sum + abl
   de: genießen | sich erfreuen (an), Nutzen ziehen (aus), auskosten
   en: enjoy (with abl.) | delight in, take pleasure in, profit from, have the benefit of
 experiri:
@@ -92,16 +92,9 @@ fungi:
   de: (eine Pflicht) erfüllen, verrichten, (ein Amt) verwalten | ausüben, ausführen, leisten, bekleiden, erledigen, versehen
   en: perform (with abl.), carry out (with abl.) | discharge, fulfil, fulfill, do, execute, administer
 niti:
-  verb: nītī, nītor, nīxus sum + abl
+  verb: nītī, nītor, nīxus sum/nīsus sum + abl
   de: sich stützen (auf), sich anstrengen, streben (nach) | sich bemühen, sich stemmen, sich lehnen, sich verlassen (auf), trachten
   en: lean on (with abl.), rely on (with abl.), strive | lean, rest on, depend on, rely, struggle, make an effort, strain, exert oneself
-  overrides:
-    perf ind pass 1 sg m: nīxus sum, nīsus sum
-    perf ind pass 2 sg m: nīxus es, nīsus es
-    perf ind pass 3 sg m: nīxus est, nīsus est
-    perf ind pass 1 pl m: nīxī sumus, nīsī sumus
-    perf ind pass 2 pl m: nīxī estis, nīsī estis
-    perf ind pass 3 pl m: nīxī sunt, nīsī sunt
 equester:
   adj: equester, equestris, equestre; noComparison
   de: zur Reiterei gehörig, beritten, zum Ritterstand gehörig | Reiter-, Ritter-, Reiter, ritterlich, zu Pferd, zu Pferde, reitend

@@ -8,7 +8,7 @@ reverti:
   en: return, come back | go back, turn back
   overrides: {perf ind pass: "", perf subj pass: "", perf inf pass: "", plup pass: "", futp pass: ""}
 colloqui:
-  verb: colloquī, colloquor, collocūtus sum; intransitive
+  verb: colloquī/conloquī, colloquor/conloquor, collocūtus sum/conlocūtus sum; intransitive
   de: sich unterhalten, sich besprechen, verhandeln | sprechen (mit), reden (mit), miteinander sprechen, miteinander reden, sich unterreden
   en: talk (with), converse, confer | talk together, talk to, speak (with), chat, discuss, negotiate, have a conversation
 paries:
@@ -75,7 +75,7 @@ oriri:
   de: aufgehen, entstehen, abstammen | sich erheben, entspringen, ausbrechen, beginnen, anfangen, aufkommen
   en: rise, arise, be descended (from) | spring up, originate, begin, break out, come up, spring (from), be born
 sepulcrum:
-  noun: sepulcrum, sepulcrī n.
+  noun: sepulcrum/sepulchrum, sepulcrī/sepulchrī n.
   de: Grab, Grabmal | Grabstätte, Gruft, Grabstein
   en: tomb, grave | sepulchre, sepulcher, burial place
 tumulus:
@@ -84,7 +84,7 @@ tumulus:
   en: mound, hillock, burial mound | hill, small hill, knoll, barrow, grave, tomb
 
 aggredi:
-  verb: aggredī, aggredior, aggressus sum
+  verb: aggredī/adgredī, aggredior/adgredior, aggressus sum/adgressus sum
   de: angreifen, herangehen (an), in Angriff nehmen | überfallen, attackieren, sich nähern, sich wenden an, unternehmen, beginnen, anpacken
   en: attack, approach, undertake | assault, assail, go up to, set about, begin, tackle, attempt
 regredi:

@@ -11,7 +11,7 @@ nominare:
   de: nennen, benennen | ernennen, bezeichnen, beim Namen nennen, erwähnen, einen Namen geben
   en: name, call | mention, nominate, call by name, appoint
 collega:
-  noun: collēga, collēgae m.
+  noun: collēga/conlēga, collēgae/conlēgae m.
   de: Amtskollege, Kollege | Amtsgenosse
   en: colleague | partner in office, fellow magistrate, associate
 clemens:
@@ -71,26 +71,15 @@ radix:
   de: Wurzel, (Plural) Fuß (eines Berges) | Ursprung
   en: root, (plural) foot (of a mountain) | base, origin
 brachium:
-  noun: brachium, brachiī n.
+  noun: brachium/bracchium, brachiī/bracchiī n.
   de: Arm, Unterarm
   en: arm, forearm
-  overrides:
-    nom sg: brachium, bracchium
-    gen sg: brachiī, bracchiī
-    dat sg: brachiō, bracchiō
-    acc sg: brachium, bracchium
-    abl sg: brachiō, bracchiō
-    nom pl: brachia, bracchia
-    gen pl: brachiōrum, bracchiōrum
-    dat pl: brachiīs, bracchiīs
-    acc pl: brachia, bracchia
-    abl pl: brachiīs, bracchiīs
 tener:
   adj: tener, tenera, tenerum
   de: zart, jung | weich, fein, zärtlich, jugendlich, empfindlich
   en: tender, delicate, young | soft, youthful, gentle
 exsistere:
-  verb: exsistere, exsistō, exstitī; intransitive
+  verb: exsistere/existere, exsistō/existō, exstitī/extitī; intransitive
   de: hervortreten, entstehen, auftreten (als) | auftauchen, erscheinen, hervorkommen, sich zeigen, werden, sich erweisen
   en: emerge, arise, prove (to be) | appear, come forth, come out, come into being, spring up, become, exist
 
@@ -99,7 +88,7 @@ insequi:
   de: verfolgen, (unmittelbar) folgen | nachsetzen, nachfolgen, nachjagen, bedrängen, auf dem Fuße folgen
   en: pursue, follow (closely) | chase, follow after, come after, go after, come next, press upon
 assequi:
-  verb: assequī, assequor, assecūtus sum
+  verb: assequī/adsequī, assequor/adsequor, assecūtus sum/adsecūtus sum
   de: einholen, erreichen | erlangen, gleichkommen, begreifen, erfassen
   en: catch up with, attain | catch up, overtake, reach, achieve, gain, obtain, catch, grasp
 coma:
@@ -120,7 +109,7 @@ consequi:
   de: erlangen, erreichen, (jemandem) nachfolgen | einholen, folgen, verfolgen, gewinnen, bekommen, erzielen
   en: gain, achieve, follow | obtain, attain, reach, catch up (with), overtake, pursue, win, acquire
 affectus:
-  noun: affectus, affectūs m.
+  noun: affectus/adfectus, affectūs/adfectūs m.
   de: Gefühl, Stimmung, Leidenschaft | Gemütsbewegung, Empfindung, Emotion, Affekt, Zuneigung, Zustand, Verfassung
   en: feeling, emotion, mood | passion, affection, state of mind, disposition
 plane:

@@ -29,11 +29,11 @@ heus:
   en: hey!, hello there! | hello, hi, ho, listen, you there, hey there, oi
   pronunciation: heus
 alloqui:
-  verb: alloquī, alloquor, allocūtus sum
+  verb: alloquī/adloquī, alloquor/adloquor, allocūtus sum/adlocūtus sum
   de: ansprechen, anreden | sprechen zu, zureden, eine Ansprache halten
   en: speak to, address | talk to, accost, greet
 arripere:
-  verb: arripere, arripiō, arripuī, arreptum
+  verb: arripere/adripere, arripiō/adripiō, arripuī/adripuī, arreptum/adreptum
   de: packen, an sich reißen | ergreifen, fassen, schnappen, greifen, raffen
   en: grab, seize | snatch, snatch up, grasp, take hold of, lay hold of
 porticus:
@@ -79,7 +79,7 @@ opinari:
   de: vermuten, meinen | glauben, annehmen, denken, wähnen, sich einbilden
   en: suppose, think | believe, imagine, guess, be of the opinion, reckon
 nonnumquam:
-  adv: nōnnumquam
+  adv: nōnnumquam/nōnnunquam
   de: manchmal | bisweilen, zuweilen, mitunter, gelegentlich, ab und zu, hin und wieder
   en: sometimes | occasionally, at times, now and then, from time to time
 
@@ -92,7 +92,7 @@ basilica:
   de: Basilika, Gerichtshalle, Markthalle | Halle, Gerichtsgebäude
   en: basilica, public hall | hall, law court, courthouse, court building, market hall
 cotidianus:
-  adj: cotīdiānus, cotīdiāna, cotīdiānum; noComparison
+  adj: cotīdiānus/cottīdiānus, cotīdiāna/cottīdiāna, cotīdiānum/cottīdiānum; noComparison
   de: täglich, alltäglich | gewöhnlich, tagtäglich
   en: daily, everyday | ordinary, usual, day-to-day
 petitio:

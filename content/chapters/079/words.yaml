@@ -115,7 +115,7 @@ praedo:
   de: Räuber, Seeräuber | Pirat, Plünderer, Bandit
   en: robber, pirate | brigand, bandit, plunderer, thief
 immittere:
-  verb: immittere, immittō, immīsī, immissum
+  verb: immittere/inmittere, immittō/inmittō, immīsī/inmīsī, immissum/inmissum
   de: hineinschicken, loslassen (auf), schleudern | hineinlassen, hetzen (auf), hineinwerfen, hineinleiten, einlassen, schicken
   en: send in, let loose (on), hurl | send into, let in, send against, set on, throw, launch, insert
 contentio:

@@ -86,16 +86,9 @@ popularis:
   overrides: {comp: "", superl: ""}
 
 nancisci:
-  verb: nancīscī, nancīscor, nactus sum; noImperative
+  verb: nancīscī, nancīscor, nactus sum/nānctus sum; noImperative
   de: (zufällig) bekommen, erlangen, finden | erreichen, erhalten, antreffen, stoßen auf, gewinnen, erwischen, vorfinden
   en: get (by chance), obtain, come upon | find, acquire, gain, meet with, come across, light upon, get hold of
-  overrides:
-    perf ind pass 1 sg m: nactus sum, nānctus sum
-    perf ind pass 2 sg m: nactus es, nānctus es
-    perf ind pass 3 sg m: nactus est, nānctus est
-    perf ind pass 1 pl m: nactī sumus, nānctī sumus
-    perf ind pass 2 pl m: nactī estis, nānctī estis
-    perf ind pass 3 pl m: nactī sunt, nānctī sunt
 spolia:
   noun: spolia, spoliōrum n.
   de: Beute, erbeutete Rüstung | Beutestücke, Kriegsbeute, Siegesbeute, erbeutete Waffen, Rüstung, Raub

@@ -106,7 +106,7 @@ subitus:
   en: sudden, unexpected | abrupt, hasty, unforeseen
 
 tingere:
-  verb: tingere, tingō, tīnxī, tīnctum
+  verb: tingere/tinguere, tingō/tinguō, tīnxī, tīnctum
   de: färben, eintauchen, benetzen | befeuchten, tränken, nass machen, einfärben, tauchen, anfeuchten
   en: dye, dip, wet | colour, color, stain, tinge, moisten, soak, tint
 palma:

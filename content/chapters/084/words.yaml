@@ -43,7 +43,7 @@ pabulum:
   en: fodder | food, feed, forage, pasture, nourishment, animal feed
 
 assentiri:
-  verb: assentīrī, assentior, assēnsus sum + dat
+  verb: assentīrī/adsentīrī, assentior/adsentior, assēnsus sum/adsēnsus sum + dat
   de: zustimmen | beipflichten, beistimmen, recht geben, einverstanden sein
   en: agree (with), assent (to) | approve, agree to, give assent, concur
 dissentire:
@@ -85,7 +85,7 @@ opportunus:
   en: favourable, suitable, convenient | favorable, opportune, advantageous, timely, fit, appropriate, useful
 
 submittere:
-  verb: submittere, submittō, submīsī, submissum
+  verb: submittere/summittere, submittō/summittō, submīsī/summīsī, submissum/summissum
   de: senken, unterwerfen, zu Hilfe schicken | herablassen, sinken lassen, niederlassen, beugen, dämpfen, unterordnen, nachschicken, heimlich schicken, schicken
   en: lower, submit, send as help | let down, drop, bow, subject, send to help, send up, send secretly, send, send as reinforcements
 consentire:
@@ -107,17 +107,9 @@ aequalis:
   overrides: {comp: "", superl: ""}
 
 implicare:
-  verb: implicāre, implicō, implicāvī, implicātum
+  verb: implicāre, implicō, implicāvī/implicuī, implicātum/implicitum
   de: verwickeln, umschlingen | einwickeln, verstricken, verflechten, verwirren, verknüpfen, verbinden, umwickeln, hineinziehen
   en: entangle, involve, entwine | enfold, implicate, tangle, wrap, envelop, entrap, embroil, intertwine
-  overrides:
-    perf ind act 1 sg: implicāvī, implicuī
-    perf ind act 2 sg: implicāvistī, implicuistī
-    perf ind act 3 sg: implicāvit, implicuit
-    perf ind act 1 pl: implicāvimus, implicuimus
-    perf ind act 2 pl: implicāvistis, implicuistis
-    perf ind act 3 pl: implicāvērunt, implicuērunt
-    perf inf act: implicāvisse, implicuisse
 ruina:
   noun: ruīna, ruīnae f.
   de: Einsturz, Untergang, (Plural) Trümmer | Sturz, Zusammenbruch, Ruine, Ruinen, Ruin, Verderben, Fall

@@ -1,5 +1,5 @@
 immemor:
-  adj: immemor, immemoris + gen; noComparison
+  adj: immemor/inmemor, immemoris/inmemoris + gen; noComparison
   de: nicht denkend (an), ohne Rücksicht (auf) | ohne zu denken (an), uneingedenk, nicht eingedenk, vergesslich, vergessend, ohne Erinnerung (an), unbekümmert (um)
   en: forgetful (of), heedless (of) | unmindful (of), forgetting, not thinking (of), oblivious (of), regardless (of)
 imperitus:

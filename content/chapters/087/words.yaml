@@ -109,11 +109,11 @@ praeco:
   de: Herold, Ausrufer | Verkünder, Auktionator, Versteigerer
   en: herald, (town) crier | announcer, auctioneer
 affligere:
-  verb: afflīgere, afflīgō, afflīxī, afflīctum
+  verb: afflīgere/adflīgere, afflīgō/adflīgō, afflīxī/adflīxī, afflīctum/adflīctum
   de: schwer treffen, niederschlagen, beschädigen | niederwerfen, zu Boden werfen, zu Boden schlagen, schlagen, schmettern, heimsuchen, entmutigen, bedrücken, schwächen, niederdrücken
   en: afflict, strike down, damage | dash, crush, knock down, throw down, batter, shatter, distress, weaken, strike, hit hard
 illudere:
-  verb: illūdere, illūdō, illūsī, illūsum
+  verb: illūdere/inlūdere, illūdō/inlūdō, illūsī/inlūsī, illūsum/inlūsum
   de: verspotten, sein Spiel treiben (mit) | verhöhnen, sich lustig machen (über), spotten, auslachen, täuschen, zum Besten halten, necken
   en: mock, make fun of | ridicule, jeer at, laugh at, fool, trick, tease, play with, make a fool of
 late:
@@ -122,6 +122,6 @@ late:
   en: widely, far and wide | broadly, extensively, wide, over a wide area
   formOf: latus-wide
 septendecim:
-  num: septendecim
+  num: septendecim/septemdecim
   de: siebzehn | 17
   en: seventeen | 17

@@ -50,7 +50,7 @@ querela:
   de: Klage, Beschwerde | Wehklage, Gejammer, Jammern, Klagen
   en: complaint, lament | grievance, lamentation, protest, complaining
 nequiquam:
-  adv: nēquīquam
+  adv: nēquīquam/nēquicquam/nēquidquam
   de: vergeblich, umsonst | vergebens, erfolglos, ohne Erfolg, nutzlos, zwecklos
   en: in vain, to no purpose | vainly, to no avail, fruitlessly, without success, unsuccessfully, for nothing
 pontus:

@@ -79,7 +79,7 @@ iracundia:
   de: Jähzorn, Zorn | Wut, Reizbarkeit, Zornausbruch, Wutausbruch
   en: hot temper, anger | temper, bad temper, quick temper, rage, wrath, irascibility, fury, passion
 quodsi:
-  conj: quodsī
+  conj: quodsī/quod sī
   de: wenn aber, wenn nun | wenn also, und wenn, aber wenn, wenn jedoch, falls aber, wenn
   en: but if, and if | now if, if however, if then, so if, if
 
@@ -113,7 +113,7 @@ fraudare:
   de: betrügen (um) | hintergehen, täuschen, prellen, übervorteilen, unterschlagen, bringen um
   en: cheat (out of), defraud | swindle, deceive, rob, deprive, embezzle, trick
 immensus:
-  adj: immēnsus, immēnsa, immēnsum; noComparison
+  adj: immēnsus/inmēnsus, immēnsa/inmēnsa, immēnsum/inmēnsum; noComparison
   de: unermesslich, riesig | ungeheuer, unendlich, gewaltig, endlos, grenzenlos, maßlos, immens, ungeheuer groß
   en: immense, boundless | immeasurable, vast, huge, endless, enormous, limitless, measureless
 moles:

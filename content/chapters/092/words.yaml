@@ -101,7 +101,7 @@ cervix:
   de: Nacken (oft im Plural), Hals | Genick
   en: neck (often plural) | nape, nape of the neck, back of the neck
 aspectus:
-  noun: aspectus, aspectūs m.
+  noun: aspectus/adspectus, aspectūs/adspectūs m.
   de: Anblick, Blick, Aussehen | Sicht, Ansicht, Erscheinung, Hinsehen, Gesichtskreis
   en: sight, look, appearance | view, glance, gaze, aspect, seeing, vision
 

@@ -3,7 +3,7 @@ quamvis:
   de: wenn auch (noch so), obwohl, noch so | obgleich, auch wenn, wie sehr auch, so sehr auch, wenngleich, obschon, beliebig
   en: however (much), although | though, even though, even if, no matter how, as much as you like
 priusquam:
-  conj: priusquam
+  conj: priusquam/prius quam
   de: bevor, ehe | eher als, früher als
   en: before | sooner than, earlier than, until, rather than
 traicere:
@@ -20,7 +20,7 @@ cautus:
   en: cautious, careful | wary, prudent, circumspect, on one's guard, safe
 
 antequam:
-  conj: antequam
+  conj: antequam/ante quam
   de: bevor, ehe | eher als, früher als
   en: before | sooner than, earlier than, until
 tametsi:
@@ -45,7 +45,7 @@ quoad:
   de: bis, solange, soweit | solange bis, so lange bis, so lange, so weit, solange als, bis dass, inwieweit
   en: until, as long as, as far as | till, so long as, while, so far as, to the extent that
 quamdiu:
-  conj: quamdiū
+  conj: quamdiū/quam diū
   de: solange, wie lange? | so lange, so lange wie, solange wie, solange als
   en: as long as, how long? | so long as, for how long, for as long as, while
 decretum:
@@ -62,7 +62,7 @@ continuus:
   en: continuous, unbroken, successive | uninterrupted, continual, constant, consecutive, in a row, incessant, connected
 
 dummodo:
-  conj: dummodo
+  conj: dummodo/dum modo
   de: wenn nur, sofern nur | solange nur, wenn bloß, sofern, vorausgesetzt (dass), Hauptsache
   en: provided that, if only | provided, so long as, as long as, providing (that), on condition that
 quippe:
@@ -79,7 +79,7 @@ locuples:
   en: wealthy, rich | well-off, well-to-do, affluent, opulent, prosperous, reliable, trustworthy
   overrides: {abl sg: "locuplētī, locuplēte", gen pl: "locuplētium, locuplētum"}
 surripere:
-  verb: surripere, surripiō, surripuī, surreptum
+  verb: surripere/subripere, surripiō/subripiō, surripuī/subripuī, surreptum/subreptum
   de: heimlich wegnehmen, stehlen | entwenden, wegnehmen, stibitzen, klauen, heimlich entwenden, wegschnappen
   en: take secretly, steal | pilfer, filch, pinch, snatch, snatch away, take away secretly, take away
 

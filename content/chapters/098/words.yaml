@@ -20,7 +20,7 @@ septentriones:
   en: north, Plough (the constellation) | Great Bear, Big Dipper, Plow
 
 appellere:
-  verb: appellere, appellō, appulī, appulsum
+  verb: appellere/adpellere, appellō/adpellō, appulī/adpulī, appulsum/adpulsum
   de: (ein Schiff) an Land steuern, landen | anlegen, heransteuern, herantreiben, hintreiben, an Land bringen, anlanden
   en: bring (a ship) to land, put in | land, bring to shore, bring ashore, drive to, drive towards, steer towards, moor
 maritimus:
@@ -99,7 +99,7 @@ confertus:
   de: dicht gedrängt, vollgestopft | dichtgedrängt, dicht, gedrängt, zusammengedrängt, geschlossen, voll
   en: closely packed, crowded | packed, tightly packed, dense, in close order, crammed, thick, full
 sistere:
-  verb: sistere, sistō, stitī, statum
+  verb: sistere, sistō, stitī/stetī, statum
   de: anhalten, hinstellen, sich stellen | zum Stehen bringen, stellen, aufstellen, stoppen, aufhalten, hemmen, stehen bleiben
   en: stop, set up, stand | halt, bring to a halt, check, place, set, make stand, stand still
 

@@ -20,7 +20,7 @@ aperte:
   en: openly, plainly | clearly, frankly, obviously, publicly
 
 adulescentia:
-  noun: adulēscentia, adulēscentiae f.; singularOnly
+  noun: adulēscentia/adolēscentia, adulēscentiae/adolēscentiae f.; singularOnly
   de: Jugend, Jugendzeit | Jugendalter, Jugendjahre, Jünglingsalter
   en: youth | adolescence, young manhood, early manhood, young adulthood
 puerilis:
@@ -112,7 +112,7 @@ honestas:
   de: Ehre, Anstand | Ehrenhaftigkeit, Ehrbarkeit, Anständigkeit, Ansehen, Sittlichkeit, Würde, Tugend
   en: honour, integrity | honor, decency, respectability, honesty, reputation, virtue, uprightness
 exstare:
-  verb: exstāre, exstō; intransitive noImperative
+  verb: exstāre/extāre, exstō/extō; intransitive noImperative
   de: (noch) vorhanden sein, herausragen | existieren, bestehen, noch bestehen, erhalten sein, hervorragen, hervorstehen, herausstehen
   en: (still) exist, stand out | survive, be extant, remain, project, protrude, stick out
 supplicatio:

@@ -92,7 +92,7 @@ atrox:
   de: schrecklich, grässlich | furchtbar, entsetzlich, grausam, abscheulich, scheußlich, hart, wild
   en: dreadful, savage | terrible, horrible, frightful, cruel, fierce, harsh, atrocious
 procurrere:
-  verb: prōcurrere, prōcurrō, prōcurrī, prōcursum; intransitive
+  verb: prōcurrere, prōcurrō, prōcurrī/prōcucurrī, prōcursum; intransitive
   de: vorstürmen, hervorlaufen | vorlaufen, vorwärtslaufen, nach vorn laufen, nach vorne laufen, hervorstürmen, vorrücken, vorpreschen
   en: rush forward, run forward | rush forwards, run forwards, run out, rush out, charge, run ahead, jut out
 trucidare:

@@ -103,7 +103,7 @@ impudentia:
   de: Unverschämtheit, Schamlosigkeit | Frechheit, Dreistigkeit
   en: impudence, shamelessness | cheek, insolence, effrontery, audacity
 extendere:
-  verb: extendere, extendō, extendī, extentum
+  verb: extendere, extendō, extendī, extentum/extēnsum
   de: ausstrecken, ausbreiten, ausdehnen | ausspannen, strecken, dehnen, verlängern, erweitern
   en: stretch out, spread, extend | stretch, spread out, hold out, prolong, enlarge
 

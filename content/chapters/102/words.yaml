@@ -1,5 +1,5 @@
 kalendae:
-  noun: kalendae, kalendārum f.
+  noun: kalendae/calendae, kalendārum/calendārum f.
   de: Kalenden (der 1. Tag des Monats) | Monatserster, der Monatserste, erster Tag des Monats, der erste Tag des Monats, Monatsanfang
   en: Kalends (the 1st day of the month) | Calends, first day of the month, first of the month
 nonae:
@@ -74,7 +74,7 @@ ater:
   de: schwarz, düster | dunkel, finster, unheilvoll, traurig
   en: black, dark | gloomy, dismal, murky, unlucky
 collabi:
-  verb: collābī, collābor, collāpsus sum; intransitive
+  verb: collābī/conlābī, collābor/conlābor, collāpsus sum/conlāpsus sum; intransitive
   de: einstürzen, zusammenbrechen | zusammenfallen, zusammensinken, zusammenstürzen, verfallen, umfallen
   en: collapse, fall down | fall in, cave in, sink down, fall, faint
 gubernare:
@@ -108,7 +108,7 @@ compellere:
   de: treiben, zusammentreiben, zwingen | hintreiben, antreiben, drängen, nötigen, bewegen, jagen
   en: drive, drive together, force | compel, round up, herd, impel, urge
 immotus:
-  adj: immōtus, immōta, immōtum; noComparison
+  adj: immōtus/inmōtus, immōta/inmōta, immōtum/inmōtum; noComparison
   de: unbeweglich, unbewegt | regungslos, reglos, bewegungslos, ruhig, ungerührt, unerschütterlich, fest
   en: motionless, unmoved | still, immobile, immovable, unmoving, unshaken, fixed
 invocare:

@@ -1,5 +1,5 @@
 velut:
-  adv: velut
+  adv: velut/velutī
   de: wie, gleichsam, wie wenn | so wie, gleichwie, als ob, als wenn, wie zum Beispiel, sozusagen
   en: like, just as, as if | as, just like, as though, as it were, for example
 perinde:
@@ -47,7 +47,7 @@ proinde:
   en: therefore, so then, just (as) | so, accordingly, consequently, hence, then, in the same way
   pronunciation: "proin'.de"
 quantopere:
-  adv: quantopere
+  adv: quantopere/quantō opere
   de: wie sehr | wie stark, in welchem Maße, in welchem Maß, wie viel
   en: how much, how greatly | to what extent, how deeply, as much as
 vindicare:

@@ -4,7 +4,6 @@ import {
   createUninflectedParadigm,
   parseOverrides,
   removeForms,
-  type Block,
   type Override,
   type Paradigm,
 } from "../paradigm";
@@ -35,12 +34,6 @@ function getPositiveTable(lemma: string, { inflectionClass, table }: Declension)
     return table.filter((cell) => cell.ending !== "a");
   }
   return table;
-}
-
-/** dīves also has every form on the contracted stem dīt-. */
-function addContractedStem(block: Block): Block {
-  const suffixes = new Map(block.table.map((cell) => [cell.key, cell.suffixes]));
-  return { ...block, contraction: { stem: block.stem.replace("dīvit", "dīt"), suffixes } };
 }
 
 /** Declines the adjective before an invariable particle: uterque, plērīque, quantuscumque. */
@@ -86,10 +79,5 @@ export function createAdjectiveParadigm(lexeme: Lexeme): Paradigm {
   }
   const positive = { stem, table: getPositiveTable(lemma, declension) };
   const blocks = [positive, ...createComparisonBlocks(lexeme, declension)];
-  return {
-    inflectionClass,
-    stem,
-    blocks: lemma === "dīves" ? blocks.map(addContractedStem) : blocks,
-    overrides,
-  };
+  return { inflectionClass, stem, blocks, overrides };
 }

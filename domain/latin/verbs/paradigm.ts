@@ -175,6 +175,12 @@ export function createVerbParadigm(lexeme: Lexeme): Paradigm {
   if (hasFlag(lexeme, "noImperative")) {
     overrides.push(removeForms("imperative"));
   }
+  if (hasFlag(lexeme, "thirdPersonPassive")) {
+    overrides.push(removeForms("passive", "first"), removeForms("passive", "second"));
+  }
+  if (hasFlag(lexeme, "thirdPersonOnly")) {
+    overrides.push(removeForms("first"), removeForms("second"), removeForms("imperative"));
+  }
   return {
     inflectionClass: getVerbClass(stems),
     stem: stems.presentStem,

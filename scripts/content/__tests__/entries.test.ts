@@ -100,3 +100,19 @@ test("rejects a file that is not UTF-8", () => {
     "words.yaml:1: the file is not UTF-8; save it in that encoding",
   ]);
 });
+
+test("expands alternative spellings to complete sets of principal parts", () => {
+  expect(compileEntry("verb: lavāre, lavō, lāvī, lautum/lavātum/lōtum").words[0]).toMatchObject({
+    principalParts: ["lavāre", "lavō", "lāvī", "lautum"],
+    alternativeParts: [
+      ["lavāre", "lavō", "lāvī", "lavātum"],
+      ["lavāre", "lavō", "lāvī", "lōtum"],
+    ],
+  });
+});
+
+test("rejects an empty alternative spelling", () => {
+  expect(compileEntry("adv: quotiēns/").errors).toEqual([
+    'words.yaml:1: word: expected "principal, parts [m.|f.|n.|m./f.] [+ case] [; flags]", found "quotiēns/"',
+  ]);
+});

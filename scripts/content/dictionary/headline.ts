@@ -9,7 +9,7 @@ import {
 
 import { expandTag, splitList } from "../source/notation";
 
-type Headline = Pick<Lexeme, "principalParts" | "gender" | "flags"> & {
+type Headline = Pick<Lexeme, "principalParts" | "alternativeParts" | "gender" | "flags"> & {
   governedCases: GovernedCase[];
 };
 
@@ -23,14 +23,16 @@ const GOVERNED_CASES: GovernedCase[] = ["genitive", "dative", "accusative", "abl
 const GENDER_PATTERN = /\s(m\.\/f\.|[mfn]\.)(?:\s+pl\.)?\s*$/;
 const PRINCIPAL_PART_PATTERN = /^(-|-?\p{L}+( \p{L}+)*)$/u;
 
-/** Parses `principal parts [gender] [+ case/case] [; flag flag]`. */
+/** Parses `part[/alternative], ... [gender] [+ case/case] [; flag flag]`. */
 export function parseHeadline(text: string, pos: PartOfSpeech): Headline {
   const [entryText, ...flagTexts] = text.split(";");
   const [citation, ...caseTexts] = entryText.split("+");
-  const principalParts = splitList(citation.replace(GENDER_PATTERN, ""), ",");
+  const parts = splitList(citation.replace(GENDER_PATTERN, ""), ",").map((part) =>
+    part.split("/").map((spelling) => spelling.trim())
+  );
   if (
-    principalParts.length === 0 ||
-    !principalParts.every((part) => PRINCIPAL_PART_PATTERN.test(part))
+    parts.length === 0 ||
+    !parts.flat().every((spelling) => PRINCIPAL_PART_PATTERN.test(spelling))
   ) {
     throw new Error(
       `expected "principal, parts [m.|f.|n.|m./f.] [+ case] [; flags]", found "${text}"`
@@ -51,12 +53,22 @@ export function parseHeadline(text: string, pos: PartOfSpeech): Headline {
   if (pos === "verb" && governedCases.length > 0 && !governedCases.includes("accusative")) {
     flags.add("intransitive");
   }
+  const [principalParts, ...alternativeParts] = expandAlternatives(parts);
   return {
     principalParts,
+    alternativeParts: alternativeParts.length > 0 ? alternativeParts : undefined,
     gender: genderText === undefined ? undefined : GENDERS[genderText],
     flags: flags.size > 0 ? [...flags] : undefined,
     governedCases,
   };
+}
+
+/** Set n takes spelling n of each of `parts`, or the first spelling of a part that has fewer. */
+function expandAlternatives(parts: string[][]): string[][] {
+  const setCount = Math.max(...parts.map((spellings) => spellings.length));
+  return Array.from({ length: setCount }, (_, setIndex) =>
+    parts.map((spellings) => spellings[setIndex] ?? spellings[0])
+  );
 }
 
 function parseGovernedCase(abbreviation: string): GovernedCase {
