@@ -66,7 +66,7 @@
 
   [A Forsitan] [S spēs nostra] [P vāna] [V fuerit].
   Vielleicht ist unsere Hoffnung vergeblich gewesen.
-  Perhaps our hope has been vain.
+  Perhaps our hope has been in vain.
   not: sit, fuerint, vānam
 
   [A Quōmodo] [S pauper] [O fīliōs] [V vestīret]?
@@ -116,5 +116,5 @@
 
   [S Nēmō] [O violentiam flūminis] [V sustineat].
   Niemand könnte wohl die Gewalt des Flusses aushalten.
-  Nobody would withstand the violence of the river.
+  Nobody could withstand the violence of the river.
   not: sustineant, sustinuerat, violentia flūminis

@@ -46,7 +46,7 @@ sentences: |
 
   Ariadna prīmō(primo) haesitāvit: cūr iterum cuiquam(m) crēderet? Sed mītia(nom) deī(gen) verba(nom) dubitātiōnem trīstitiamque dēpulērunt.
   Ariadne war zuerst unschlüssig: Warum hätte sie noch einmal jemandem glauben sollen? Aber die sanften Worte des Gottes vertrieben Zweifel und Traurigkeit.
-  At first Ariadne hesitated: why should she have believed anyone again? But the god's gentle words drove away her doubt and sadness.
+  At first Ariadne hesitated: why should she believe anyone again? But the god's gentle words drove away her doubt and sadness.
 
   Post nūptiās Bacchus corōnam uxōris in caelum iēcit, ubi(ubi) gemmae(nom) eius(f) in stēllās mūtātae sunt.
   Nach der Hochzeit warf Bacchus die Krone seiner Frau an den Himmel, wo ihre Edelsteine in Sterne verwandelt wurden.

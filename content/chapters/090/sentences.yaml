@@ -91,7 +91,7 @@
 
   [S Līberālitās tua] [P digna] [V est], {rel [O quam(qui)] [V imitēmur]}.
   Deine Freigebigkeit verdient es, dass wir sie nachahmen.
-  Your generosity deserves that we should imitate it.
+  Your generosity is worthy of our imitation.
   not: quae, imitāmur, dignam
 
   [S Nēmō] [P tam rudis] [V est], {rel [S quī] [O hoc] [V nesciat]}.

@@ -65,7 +65,7 @@ taedet: |
 piget: |
   Rota frācta est; viātōrēs longae morae piget.
   Ein Rad ist gebrochen; die Reisenden ärgern sich über den langen Aufenthalt.
-  A wheel has been broken; the travellers are annoyed at the long delay.
+  A wheel is broken; the travellers are annoyed at the long delay.
 commemorare: |
   Cicerōnem numquam taedēbat cōnsulātum suum commemorāre.
   Cicero hatte es nie satt, sein Konsulat zu erwähnen.

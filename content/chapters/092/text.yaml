@@ -55,7 +55,7 @@ questions: |
   Warum will Skopas nicht den ganzen Lohn zahlen? | Why does Scopas refuse to pay the whole fee?
   - Das Lied hat den Gästen nicht gefallen. | The guests did not like the song.
   + Das Lied hat nicht nur ihn gelobt. | The song did not praise him alone.
-  - Das Lied ist viel zu kurz gewesen. | The song was very much too short.
+  - Das Lied ist viel zu kurz gewesen. | The song was far too short.
 
   Warum verlässt Simonides das Haus? | Why does Simonides leave the house?
   + Zwei junge Männer lassen ihn rufen. | Two young men have sent for him.

@@ -92,7 +92,7 @@
   {main [S Pāstor] [V dīcit] {aci [S bēluam horridam] [A penitus in silvā] [V habitāre]}}: {main [S omnēs] [V caveant]}!
   Der Hirte sagt, tief im Wald hause ein struppiges Untier: Alle sollten sich hüten!
   The shepherd says that a shaggy beast lives deep in the wood: everyone should beware!
-  not: cavent, cavēte, bēlua horrida
+  not: cavent, caveat, bēlua horrida
 
   {main [S Gener] [V scrīpsit] {aci [S uxōrem] [P aegram] [V esse]}}: {main [S socer] [A statim] [V venīret]}.
   Der Schwiegersohn schrieb, seine Frau sei krank: Der Schwiegervater solle sofort kommen.

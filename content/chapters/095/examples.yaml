@@ -9,7 +9,7 @@ incredibilis: |
 fas: |
   Quī(qui) hospitem violat, contrā iūs fāsque agit.
   Wer einen Gast verletzt, handelt gegen menschliches und göttliches Recht.
-  Anyone who harms a guest acts against human law and divine right.
+  Anyone who harms a guest acts against human and divine law.
 nefas: |
   Scītōte nefās esse templa spoliāre!
   Ihr sollt wissen, dass es ein Frevel ist, Tempel zu plündern!
@@ -69,7 +69,7 @@ fraus: |
 as: |
   Mārcus duōs assēs accipit et pānem ēmptum(supine) it.
   Marcus bekommt zwei Asse und geht Brot kaufen.
-  Marcus is given two copper coins and goes to buy bread.
+  Marcus receives two copper coins and goes to buy bread.
 dissolvere: |
   Aqua calida salem celeriter dissolvit.
   Warmes Wasser löst Salz schnell auf.

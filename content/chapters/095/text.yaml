@@ -2,7 +2,7 @@ title: Duodecim tabulae | Die Zwölf Tafeln | The Twelve Tables
 sentences: |
   Prīscīs(abl n) temporibus(abl) Rōmānī(nom) lēgēs(acc) scrīptās nōn habēbant, et sōlī(solus nom) patriciī(nom) sciēbant, quid(nom) iūs(nom), quid(nom) fās(nom) esset.
   In alten Zeiten hatten die Römer keine geschriebenen Gesetze, und allein die Patrizier wussten, was menschliches und was göttliches Recht war.
-  In ancient times the Romans had no written laws, and only the patricians knew what was human law and what was divine right.
+  In ancient times the Romans had no written laws, and only the patricians knew what was human and what was divine law.
 
   Quāpropter plēbēiī(nom), quī(qui pl) in lītibus saepe vincēbantur, ad tribūnōs questum(supine) vēnēre(venire).
   Deshalb kamen die Plebejer, die in Prozessen oft unterlagen, zu den Tribunen, um sich zu beklagen.
@@ -13,7 +13,7 @@ sentences: |
   After long disputes three envoys are said to have sailed to Athens to learn about the laws of Solon.
 
   Quī(qui pl) cum(cum-when) redīssent, decemvirī(nom) creātī sunt, quī(qui pl) iūra(acc) inter omnīs(m) cīvīs aequārent.
-  Als diese zurückgekehrt waren, wurden Dezemvirn gewählt, die die Rechte unter allen Bürgern gleichmachen sollten.
+  Als diese zurückgekehrt waren, wurden Dezemvirn gewählt, die die Rechte aller Bürger einander angleichen sollten.
   When they had returned, decemvirs were elected to make rights equal among all the citizens.
 
   Illī(nom) – mīrābile(nom) dictū! – duōbus(abl m) annīs(abl) tōtum(acc n) opus(acc) perfēcēre, et duodecim tabulae(nom) ex aere factae(facere nom) in forō prōpositae sunt.

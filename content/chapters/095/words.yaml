@@ -9,7 +9,7 @@ incredibilis:
 fas:
   noun: fās n.
   de: (göttliches) Recht, (mit est) es ist erlaubt | göttliches Gebot, erlaubt, das Erlaubte, heilige Pflicht
-  en: (divine) right, (with est) it is permitted | divine law, what is right, lawful, permitted, allowed, it is right, it is allowed, sacred duty
+  en: divine law, right, (with est) it is permitted | divine right, what is right, lawful, permitted, allowed, it is right, it is allowed, sacred duty
 nefas:
   noun: nefās n.
   de: Frevel, Unrecht | Sünde, Freveltat, Gräuel, Gottlosigkeit, Verbrechen, verboten
