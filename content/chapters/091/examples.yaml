@@ -47,7 +47,7 @@ coniurati: |
   Cicero verhinderte, dass die Verschwörer die Stadt anzündeten.
   Cicero prevented the conspirators from setting fire to the city.
 pugio: |
-  Cūstōs verēbātur, nē hospes pugiōnem sub togā occultāret.
+  Cūstōs verēbātur, nē hospes pūgiōnem sub togā occultāret.
   Der Wächter fürchtete, dass der Gast einen Dolch unter der Toga verbarg.
   The guard feared that the guest was hiding a dagger under his toga.
 inermis: |

@@ -49,7 +49,7 @@
   The guard prevents the conspirators from escaping.
   not: ut, effugiunt, effugerent
 
-  [V Nōn dubitābāmus], {sub [C quīn] [S fūr] [O pugiōnem] [V habēret]}.
+  [V Nōn dubitābāmus], {sub [C quīn] [S fūr] [O pūgiōnem] [V habēret]}.
   Wir zweifelten nicht daran, dass der Dieb einen Dolch hatte.
   We did not doubt that the thief had a dagger.
   not: nē, habeat, habēbat

@@ -40,7 +40,7 @@ sentences: |
   Als er vor der Kurie den Opferschauer erblickte, lachte er: "Sieh da, die Iden des März sind gekommen!" Doch der erwiderte: "Gekommen sind sie, aber noch nicht vergangen."
   Catching sight of the soothsayer in front of the senate house, he laughed: "Look, the Ides of March have come!" But the other replied, "They have come, but they have not yet gone."
 
-  Vix Caesar cōnsēderat, cum(cum-when) coniūrātī(nom) eum circumvēnērunt pugiōnibusque(abl) percussērunt.
+  Vix Caesar cōnsēderat, cum(cum-when) coniūrātī(nom) eum circumvēnērunt pūgiōnibusque(abl) percussērunt.
   Kaum hatte Caesar sich gesetzt, als die Verschwörer ihn umringten und mit ihren Dolchen trafen.
   Caesar had scarcely sat down when the conspirators surrounded him and struck him with their daggers.
 

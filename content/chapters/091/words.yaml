@@ -11,10 +11,9 @@ obstare:
   de: im Weg stehen, hindern | im Wege stehen, entgegenstehen, hinderlich sein, behindern, verhindern, sich widersetzen, Widerstand leisten
   en: stand in the way (of), hinder | obstruct, block, prevent, oppose, be in the way, block the way, resist, thwart
 pertimescere:
-  verb: pertimēscere, pertimēscō, pertimuī
+  verb: pertimēscere, pertimēscō, pertimuī; thirdPersonPassive
   de: in große Furcht geraten, sehr fürchten | fürchten, sich fürchten (vor), sich sehr fürchten (vor), in Furcht geraten, (große) Angst bekommen, erschrecken, in Angst geraten
   en: become very afraid (of), fear greatly | fear, dread, be very afraid (of), become afraid, be afraid, be frightened, become (very) frightened, take fright, be terrified
-  overrides: {1 pass: "", 2 pass: ""}
 dubium:
   noun: dubium, dubiī n.; singularOnly
   de: Zweifel | Ungewissheit, Unsicherheit, Bedenken
@@ -29,10 +28,9 @@ haruspex:
   de: Opferschauer, Wahrsager | Eingeweideschauer, Zeichendeuter, Seher, Weissager, Haruspex
   en: soothsayer, diviner | seer, haruspex, reader of entrails, inspector of entrails, prophet, fortune teller
 praedicere:
-  verb: praedīcere, praedīcō, praedīxī, praedictum
+  verb: praedīcere, praedīcō, praedīxī, praedictum; thirdPersonPassive
   de: vorhersagen, vorher sagen | voraussagen, prophezeien, weissagen, ankündigen, vorschreiben, einschärfen, warnen
   en: foretell, say beforehand | predict, prophesy, forecast, warn, forewarn, say in advance, instruct
-  overrides: {1 pass: "", 2 pass: ""}
 suspicio:
   noun: suspīciō, suspīciōnis f.
   de: Verdacht, Vermutung | Argwohn, Ahnung, Misstrauen, Verdächtigung
@@ -52,7 +50,7 @@ coniurati:
   de: (die) Verschwörer | Verschworene, Verschworenen
   en: conspirators | plotters
 pugio:
-  noun: pugiō, pugiōnis m.
+  noun: pūgiō, pūgiōnis m.
   de: Dolch
   en: dagger | poniard, dirk
 inermis:
@@ -115,7 +113,7 @@ fulgor:
   de: Glanz, Blitzen | Leuchten, Schimmer, Funkeln, Strahlen, Blitz, Schein, Helligkeit
   en: brightness, flash | gleam, glitter, brilliance, radiance, splendour, splendor, lightning, glare, shine
 manare:
-  verb: mānāre, mānō, mānāvī, mānātum; intransitive
+  verb: mānāre, mānō, mānāvī, mānātum; intransitive thirdPersonOnly
   de: fließen, sich verbreiten | rinnen, strömen, tropfen, triefen, sickern, sich ausbreiten, entspringen
   en: flow, spread | drip, trickle, run, stream, pour, ooze, seep
 decorus:
