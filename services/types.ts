@@ -9,14 +9,10 @@ import type { Reminders } from "./reminders/types";
 import type { ProgressRepository, ResponseCache } from "./storage";
 import type { TokenStore } from "./token-store/types";
 
-/** Everything that the app needs from outside. An entry point supplies the implementations. */
-export type Services = {
+/** What learning needs. None of it uses the network. */
+export type LocalServices = {
   course: Course;
   progressRepository: ProgressRepository;
-  responseCache: ResponseCache;
-  api: ApiClient;
-  tokenStore: TokenStore;
-  networkMonitor: NetworkMonitor;
   audioPlayer: AudioPlayer;
   dialogs: Dialogs;
   haptics: Haptics;
@@ -26,4 +22,12 @@ export type Services = {
   /** Returns a number from 0 (inclusive) to 1 (exclusive). */
   getRandom: () => number;
   createId: () => string;
+};
+
+/** Everything that the app needs from outside. An entry point supplies the implementations. */
+export type Services = LocalServices & {
+  api: ApiClient;
+  networkMonitor: NetworkMonitor;
+  responseCache: ResponseCache;
+  tokenStore: TokenStore;
 };

@@ -12,7 +12,7 @@ import {
 } from "@/domain/progress";
 import { getRewards, type Rewards } from "@/domain/rewards";
 import { StorageReadError, StorageWriteError } from "@/services/storage";
-import type { Services } from "@/services/types";
+import type { LocalServices } from "@/services/types";
 
 /** The learner's records and the values derived from them. */
 export type ProgressSnapshot = {
@@ -42,7 +42,7 @@ export type ProgressState = ProgressSnapshot & {
 
 export type ProgressStore = StoreApi<ProgressState>;
 
-export function createProgressStore(services: Services): ProgressStore {
+export function createProgressStore(services: LocalServices): ProgressStore {
   const repository = services.progressRepository;
 
   return createStore<ProgressState>((set, get) => ({
@@ -95,7 +95,7 @@ export function createProgressStore(services: Services): ProgressStore {
 }
 
 function createSnapshot(
-  services: Services,
+  services: LocalServices,
   progress: LearnerProgress,
   previous?: ProgressSnapshot
 ): ProgressSnapshot {

@@ -13,7 +13,7 @@ import {
   type SessionContext,
 } from "@/domain/exercises";
 import { createSessionSummary, type SessionSummary } from "@/domain/summary";
-import type { Services } from "@/services/types";
+import type { LocalServices } from "@/services/types";
 
 import type { ProgressStore } from "./progressStore";
 
@@ -37,7 +37,7 @@ export type SessionState = {
 };
 
 export function createSessionStore(
-  services: Services,
+  services: LocalServices,
   progressStore: ProgressStore,
   buildSession: SessionBuilder
 ): StoreApi<SessionState> {

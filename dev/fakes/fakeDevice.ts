@@ -4,7 +4,7 @@ import type { Course } from "@/domain/course";
 import { createRandom } from "@/domain/exercises";
 import { course } from "@/services/course";
 import { ProgressRepository, ResponseCache } from "@/services/storage";
-import type { Services } from "@/services/types";
+import type { LocalServices, Services } from "@/services/types";
 
 import { createLearner, type LearnerOptions } from "../scenarios/createLearner";
 import { FakeAudioPlayer } from "./FakeAudioPlayer";
@@ -53,15 +53,23 @@ export async function createFakeDevice(learner?: LearnerOptions): Promise<FakeDe
   };
 }
 
-/** Returns the services of one app launch on `device`. */
-export function createFakeServices(device: FakeDevice): Services {
+export function createFakeLocalServices(device: FakeDevice): LocalServices {
   return {
     ...device,
     progressRepository: new ProgressRepository(device.storage, "en"),
-    responseCache: new ResponseCache(device.storage),
-    api: device.server.createClient(),
     haptics: { playPattern: () => {} },
     getTime: () => device.time,
     createId: randomUUID,
+  };
+}
+
+/** Returns the services of one app launch on `device`. */
+export function createFakeServices(device: FakeDevice): Services {
+  return {
+    ...createFakeLocalServices(device),
+    api: device.server.createClient(),
+    networkMonitor: device.networkMonitor,
+    responseCache: new ResponseCache(device.storage),
+    tokenStore: device.tokenStore,
   };
 }
