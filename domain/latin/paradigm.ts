@@ -7,8 +7,8 @@ import type { Form, FormTable, RegularInflectionClass, Tag } from "./types";
 export type Block = {
   readonly stem: string;
   readonly table: Table;
-  /** Further spellings on a shorter stem, by `Cell.key` (amā-runt beside amāv-ērunt). */
-  readonly contraction?: {
+  /** Further spellings on another stem, by `Cell.key` (amā-runt beside amāv-ērunt). */
+  readonly variants?: {
     readonly stem: string;
     readonly suffixes: ReadonlyMap<string, readonly string[]>;
   };
@@ -83,11 +83,11 @@ function createListedForm(
   return { tags, key: tags.join("-"), spellings, stem, ending, isIrregular };
 }
 
-function createForm({ stem, contraction, isIrregular }: Block, cell: Cell): Form {
+function createForm({ stem, variants, isIrregular }: Block, cell: Cell): Form {
   const { tags, key, suffixes, ending } = cell;
   const spellings =
     suffixes.length === 1 ? [stem + suffixes[0]] : suffixes.map((suffix) => stem + suffix);
-  contraction?.suffixes.get(key)?.forEach((suffix) => spellings.push(contraction.stem + suffix));
+  variants?.suffixes.get(key)?.forEach((suffix) => spellings.push(variants.stem + suffix));
   return { tags, key, spellings, stem: stem + cell.stemExtension, ending, isIrregular };
 }
 

@@ -1,9 +1,10 @@
-import type { Form } from "./types";
+import type { Form, Tag } from "./types";
 
 const LONG_VOWELS = "āēīōūȳĀĒĪŌŪȲ";
 const SHORT_VOWELS = "aeiouyAEIOUY";
 const MACRON_PATTERN = /[āēīōūȳĀĒĪŌŪȲ]|\u0304/g;
 const PUNCTUATION_PATTERN = /[.,;:!?…"'„“”‚‘’«»()–-]/g;
+const AUXILIARY_TAGS: readonly Tag[] = ["perfect", "pluperfect", "futurePerfect", "infinitive"];
 
 /** Removes precomposed and combining macra. Keeps the case. */
 export function stripMacra(text: string): string {
@@ -59,7 +60,7 @@ export function matchesSpelling(input: string, spelling: string): boolean {
 /** Accepts any spelling of `form`, and the auxiliary of a compound form in either position. */
 export function matchesForm(input: string, form: Form): boolean {
   const letters = getPlainLetters(input);
-  const canHaveAuxiliary = form.tags.includes("passive") || form.tags.includes("infinitive");
+  const canHaveAuxiliary = AUXILIARY_TAGS.some((tag) => form.tags.includes(tag));
   const wordOrders = canHaveAuxiliary
     ? [letters, letters.split(" ").reverse().join(" ")]
     : [letters];

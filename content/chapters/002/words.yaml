@@ -47,7 +47,7 @@ villa:
   de: Landhaus, Landgut | Villa, Haus, Gutshof
   en: country house, villa | house, farm, estate, farmhouse
 intrare:
-  verb: intrāre, intrō, intrāvī, intrātum
+  verb: intrāre, intrō, intrāvī, intrātum; thirdPersonPassive
   de: betreten, eintreten | hineingehen, hereinkommen
   en: enter | go in, go into, come in
 portare:

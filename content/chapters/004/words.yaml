@@ -41,7 +41,7 @@ nam:
   de: denn, nämlich
   en: for | because
 debere:
-  verb: dēbēre, dēbeō, dēbuī, dēbitum; noImperative
+  verb: dēbēre, dēbeō, dēbuī, dēbitum; noImperative thirdPersonPassive
   de: müssen, schulden, verdanken | sollen
   en: must, have to, owe | ought, ought to, should
 manere:
@@ -65,7 +65,7 @@ fabula:
   de: Geschichte, Erzählung, Theaterstück | Fabel, Sage, Märchen
   en: story, tale, play | fable, myth
 narrare:
-  verb: nārrāre, nārrō, nārrāvī, nārrātum
+  verb: nārrāre, nārrō, nārrāvī, nārrātum; thirdPersonPassive
   de: erzählen | berichten
   en: tell, relate | narrate, recount, report
 verbum:

@@ -70,7 +70,7 @@ monere:
   de: ermahnen, warnen, erinnern | mahnen, auffordern
   en: warn, advise, remind | admonish
 cogitare:
-  verb: cōgitāre, cōgitō, cōgitāvī, cōgitātum
+  verb: cōgitāre, cōgitō, cōgitāvī, cōgitātum; thirdPersonPassive
   de: denken, nachdenken, beabsichtigen | überlegen, bedenken
   en: think, consider, plan | ponder, reflect, intend
 nihil:

@@ -71,7 +71,7 @@ rivus:
   de: Bach | Wasserlauf
   en: stream, brook | creek
 habitare:
-  verb: habitāre, habitō, habitāvī, habitātum
+  verb: habitāre, habitō, habitāvī, habitātum; thirdPersonPassive
   de: wohnen, bewohnen | leben
   en: live, dwell | inhabit, reside, live in
 terrere:

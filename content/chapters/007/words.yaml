@@ -3,7 +3,7 @@ cena:
   de: Abendessen, Mahlzeit | Essen, Mahl, Gastmahl
   en: dinner, meal | supper
 parare:
-  verb: parāre, parō, parāvī, parātum
+  verb: parāre, parō, parāvī, parātum; thirdPersonPassive
   de: vorbereiten, zubereiten, erwerben | bereiten, vorhaben, beschaffen
   en: prepare, obtain | get ready, make ready, provide, get
 domina:

@@ -3,7 +3,7 @@ donare:
   de: schenken, beschenken | geben, verschenken, spenden, stiften
   en: give (as a present), present | donate, grant, bestow, gift, give as a gift, present with, reward
 monstrare:
-  verb: mōnstrāre, mōnstrō, mōnstrāvī, mōnstrātum
+  verb: mōnstrāre, mōnstrō, mōnstrāvī, mōnstrātum; thirdPersonPassive
   de: zeigen | weisen, hinweisen (auf), vorzeigen, zeigen auf
   en: show, point out | point to, point at, indicate, demonstrate
 deus:

@@ -52,7 +52,6 @@ novus:
   adj: novus, nova, novum; noAdverb
   de: neu, ungewöhnlich | neuartig, frisch
   en: new, strange | fresh, novel, unusual
-  overrides: {comp: ""}
 animus:
   noun: animus, animī m.
   de: Mut, Geist, Herz, Sinn | Gemüt, Gesinnung, Seele, Verstand, Stimmung

@@ -41,7 +41,7 @@ bestia:
   en: (wild) animal, beast | wild beast, creature
 
 scire:
-  verb: scīre, sciō, scīvī, scītum
+  verb: scīre, sciō, scīvī, scītum; thirdPersonPassive
   de: wissen, verstehen | kennen, können, sich verstehen auf
   en: know, know how (to) | understand
 nescire:
@@ -83,11 +83,11 @@ atque:
   en: and, and also | and even, as well as
 
 aperire:
-  verb: aperīre, aperiō, aperuī, apertum
+  verb: aperīre, aperiō, aperuī, apertum; thirdPersonPassive
   de: öffnen, aufdecken | aufmachen, eröffnen, enthüllen, offenbaren
   en: open, reveal | uncover, disclose
 flere:
-  verb: flēre, fleō, flēvī, flētum
+  verb: flēre, fleō, flēvī, flētum; thirdPersonPassive
   de: weinen, beweinen | beklagen, heulen, klagen
   en: weep, cry | weep for, lament, mourn, shed tears
 olim:

@@ -1,9 +1,9 @@
 scribere:
-  verb: scrībere, scrībō, scrīpsī, scrīptum
+  verb: scrībere, scrībō, scrīpsī, scrīptum; thirdPersonPassive
   de: schreiben, verfassen | aufschreiben, beschreiben, niederschreiben
   en: write | compose, write down
 legere:
-  verb: legere, legō, lēgī, lēctum
+  verb: legere, legō, lēgī, lēctum; thirdPersonPassive
   de: lesen, sammeln, auswählen | vorlesen, auflesen, wählen, auslesen
   en: read, gather, choose | pick, collect, select, read out
 discipulus:
@@ -24,7 +24,7 @@ dicere:
   de: sagen, sprechen, nennen | reden, behaupten
   en: say, speak, tell, call | talk, state, name
 discere:
-  verb: discere, discō, didicī
+  verb: discere, discō, didicī; thirdPersonPassive
   de: lernen, erfahren | erlernen, kennenlernen
   en: learn | find out, study, get to know
 docere:
@@ -92,7 +92,7 @@ quaerere:
   de: suchen, fragen | erwerben, erwerben wollen, sich erkundigen, untersuchen, forschen, suchen nach, erfragen
   en: look for, ask | search (for), seek, inquire, enquire, investigate
 credere:
-  verb: crēdere, crēdō, crēdidī, crēditum + dat/acc
+  verb: crēdere, crēdō, crēdidī, crēditum + dat/acc; thirdPersonPassive
   de: (jemandem) glauben, (jemandem) vertrauen, (jemandem etwas) anvertrauen | trauen, meinen, Glauben schenken
   en: believe (with dat.), trust (with dat.), entrust (with acc. and dat.) | have faith (in), think, suppose
 intellegere:

@@ -20,7 +20,7 @@ consilium:
   en: plan, advice, decision | idea, counsel, purpose, intention, judgement, judgment, council
 
 cupere:
-  verb: cupere, cupiō, cupīvī, cupītum
+  verb: cupere, cupiō, cupīvī, cupītum; thirdPersonPassive
   de: wünschen, wollen, begehren | verlangen, sich wünschen, mögen, haben wollen, ersehnen
   en: want, desire | wish (for), long (for), be eager (for)
 accipere:
@@ -32,7 +32,7 @@ cicada:
   de: Zikade | Grille, Baumgrille
   en: cicada | cricket, tree cricket, grasshopper
 cantare:
-  verb: cantāre, cantō, cantāvī, cantātum
+  verb: cantāre, cantō, cantāvī, cantātum; thirdPersonPassive
   de: singen | besingen, vorsingen
   en: sing | chant, sing of
 satis:
@@ -66,7 +66,7 @@ rapere:
   de: rauben, (an sich) reißen | wegreißen, fortreißen, entreißen, entführen, packen, stehlen, raffen, schnappen, wegnehmen, wegführen
   en: snatch, seize, carry off | grab, steal, take away, snatch away, abduct, plunder
 edere-eat:
-  verb: edere, edō, ēdī, ēsum
+  verb: edere, edō, ēdī, ēsum; thirdPersonPassive
   de: essen, fressen | verzehren, speisen, verspeisen
   en: eat | consume, devour
   overrides:
@@ -74,11 +74,11 @@ edere-eat:
     pres ind act 3 sg: edit, ēst
     pres ind act 2 pl: editis, ēstis
 bibere:
-  verb: bibere, bibō, bibī
+  verb: bibere, bibō, bibī; thirdPersonPassive
   de: trinken | saufen
   en: drink
 emere:
-  verb: emere, emō, ēmī, ēmptum
+  verb: emere, emō, ēmī, ēmptum; thirdPersonPassive
   de: kaufen | einkaufen, erwerben, erstehen
   en: buy | purchase
 ergo:
@@ -87,7 +87,7 @@ ergo:
   en: therefore, so | then, consequently, accordingly, thus, and so
 
 incipere:
-  verb: incipere, incipiō, incēpī, inceptum
+  verb: incipere, incipiō, incēpī, inceptum; thirdPersonPassive
   de: anfangen, beginnen | starten
   en: begin, start | commence
 vivere:
@@ -95,7 +95,7 @@ vivere:
   de: leben | am Leben sein
   en: live, be alive
 colligere:
-  verb: colligere/conligere, colligō/conligō, collēgī/conlēgī, collēctum/conlēctum
+  verb: colligere/conligere, colligō/conligō, collēgī/conlēgī, collēctum/conlēctum; thirdPersonPassive
   de: sammeln | einsammeln, aufsammeln, auflesen, versammeln, zusammentragen
   en: collect, gather | gather together, assemble, pick up, bring together
 annus:

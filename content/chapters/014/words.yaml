@@ -57,7 +57,7 @@ cupidus:
   de: gierig (nach), begierig (auf) | begierig nach, gierig auf, versessen (auf), verlangend, habgierig, süchtig
   en: greedy (for), eager (for) | desirous (of), keen (on), longing (for), desiring
 amittere:
-  verb: āmittere, āmittō, āmīsī, āmissum
+  verb: āmittere, āmittō, āmīsī, āmissum; thirdPersonPassive
   de: verlieren, aufgeben | einbüßen, loslassen, wegschicken
   en: lose | let go, let slip, send away
 

@@ -45,7 +45,7 @@ dimittere:
   de: gehen lassen, entlassen, wegschicken, aufgeben | fortschicken, freilassen, loslassen, laufen lassen, gehenlassen, ausschicken
   en: let go, send away, dismiss | release, send off, send out, give up
 promittere:
-  verb: prōmittere, prōmittō, prōmīsī, prōmissum
+  verb: prōmittere, prōmittō, prōmīsī, prōmissum; thirdPersonPassive
   de: versprechen | zusagen, zusichern, verheißen, geloben
   en: promise | pledge, assure
 reddere:
@@ -70,7 +70,7 @@ delphinus:
   de: Delfin | Delphin
   en: dolphin
 iacere-throw:
-  verb: iacere, iaciō, iēcī, iactum
+  verb: iacere, iaciō, iēcī, iactum; thirdPersonPassive
   de: werfen, schleudern | schmeißen
   en: throw | hurl, cast, fling, toss
 tergum:

@@ -35,8 +35,9 @@ vendere:
   verb: vēndere, vēndō, vēndidī, vēnditum
   de: verkaufen
   en: sell
+  overrides: {pres pass: "", impf pass: "", fut ind pass: ""}
 ostendere:
-  verb: ostendere, ostendō, ostendī, ostentum/ostēnsum
+  verb: ostendere, ostendō, ostendī, ostentum/ostēnsum; thirdPersonPassive
   de: zeigen, darlegen | erklären, vorzeigen, entgegenhalten
   en: show, point out | display, reveal, make clear
 
@@ -52,7 +53,6 @@ tutus:
   adj: tūtus, tūta, tūtum
   de: sicher, geschützt | gefahrlos, in Sicherheit
   en: safe | secure, protected
-  overrides: { adv: tūtō }
 solere:
   verb: solēre, soleō, solitus sum; intransitive noImperative
   de: gewöhnlich (etwas) tun, gewohnt sein, pflegen (zu tun) | gewöhnt sein, zu tun pflegen, die Gewohnheit haben
@@ -71,7 +71,7 @@ abesse:
   de: abwesend sein, entfernt sein, fehlen | weg sein, fort sein, nicht da sein, fern sein
   en: be absent, be away | be distant, be out, be missing, be far away
 deesse:
-  verb: dēesse, dēsum, dēfuī + dat
+  verb: dēesse, dēsum, dēfuī + dat; noImperative
   de: fehlen, im Stich lassen (mit Dat.) | mangeln, nicht da sein, abwesend sein, nicht helfen
   en: be lacking, fail (with dat.) | be missing, be wanting, lack, let down, be absent
 cunctus:

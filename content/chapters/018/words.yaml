@@ -49,7 +49,7 @@ tollere:
   de: aufheben, hochheben, beseitigen | heben, erheben, emporheben, in die Höhe heben, wegnehmen, entfernen
   en: pick up, raise, remove | lift, lift up, take away, hold up
 sumere:
-  verb: sūmere, sūmō, sūmpsī, sūmptum
+  verb: sūmere, sūmō, sūmpsī, sūmptum; thirdPersonPassive
   de: nehmen | ergreifen, an sich nehmen, zu sich nehmen
   en: take, take up | pick up
 discedere:
@@ -74,7 +74,7 @@ gloria:
   de: Ruhm, Ehre
   en: glory, fame | renown, honour, honor
 optare:
-  verb: optāre, optō, optāvī, optātum
+  verb: optāre, optō, optāvī, optātum; thirdPersonPassive
   de: wünschen | sich wünschen, wählen, ersehnen
   en: wish (for), choose | desire, want, long for, pray for
 gratus:
@@ -95,7 +95,7 @@ contra:
   de: gegen | gegenüber, wider, dagegen
   en: against | opposite, facing, contrary to
 sentire:
-  verb: sentīre, sentiō, sēnsī, sēnsum
+  verb: sentīre, sentiō, sēnsī, sēnsum; thirdPersonPassive
   de: fühlen, merken, meinen | spüren, wahrnehmen, bemerken, empfinden, denken
   en: feel, notice, think | perceive, sense, realise, realize
 cogere:

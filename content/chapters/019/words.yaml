@@ -1,13 +1,13 @@
 nuntiare:
-  verb: nūntiāre, nūntiō, nūntiāvī, nūntiātum
+  verb: nūntiāre, nūntiō, nūntiāvī, nūntiātum; thirdPersonPassive
   de: melden, verkünden | berichten, mitteilen, verkündigen
   en: report, announce | tell, declare
 negare:
-  verb: negāre, negō, negāvī, negātum
+  verb: negāre, negō, negāvī, negātum; thirdPersonPassive
   de: leugnen, verneinen, verweigern | bestreiten, abstreiten, ablehnen, nein sagen, sagen dass nicht
   en: deny, say that … not, refuse | say no, say not, say that not
 animadvertere:
-  verb: animadvertere, animadvertō, animadvertī, animadversum
+  verb: animadvertere, animadvertō, animadvertī, animadversum; thirdPersonPassive
   de: bemerken, wahrnehmen | merken, beachten, erkennen
   en: notice | observe, perceive, realise, realize, pay attention to
 victor:
@@ -48,6 +48,7 @@ licet:
   verb: licēre, licet, licuit + dat
   de: erlaubt sein, (es) ist erlaubt | dürfen, man darf, es ist möglich, möglich sein, freistehen
   en: be allowed, (it) is allowed | be permitted, it is permitted, one may, may
+  overrides: {perf ind act 3 sg: "licuit, licitum est"}
 oportet:
   verb: oportēre, oportet, oportuit
   de: sich gehören, (es) gehört sich, (es) ist nötig | nötig sein, man muss, man soll, sollen, müssen
@@ -62,7 +63,7 @@ surgere:
   en: get up, rise | stand up, arise
 
 sperare:
-  verb: spērāre, spērō, spērāvī, spērātum
+  verb: spērāre, spērō, spērāvī, spērātum; thirdPersonPassive
   de: hoffen, erhoffen | hoffen auf, erwarten
   en: hope, hope for | expect
 iacere-lie:

@@ -28,11 +28,11 @@ murus:
   de: Mauer | Stadtmauer
   en: wall | city wall
 aedificare:
-  verb: aedificāre, aedificō, aedificāvī, aedificātum
+  verb: aedificāre, aedificō, aedificāvī, aedificātum; thirdPersonPassive
   de: bauen | erbauen, errichten
   en: build | construct, erect
 condere:
-  verb: condere, condō, condidī, conditum
+  verb: condere, condō, condidī, conditum; thirdPersonPassive
   de: gründen, verwahren, verbergen | erbauen, aufbewahren, verstecken, bergen, bestatten
   en: found, store, hide | establish, build, put away, bury, conceal
 nondum:
@@ -83,7 +83,7 @@ quantus:
   en: how big, how great, how much | how large
 
 convenire:
-  verb: convenīre, conveniō, convēnī, conventum
+  verb: convenīre, conveniō, convēnī, conventum; thirdPersonPassive
   de: zusammenkommen, (jemanden) treffen, zusammenpassen | sich versammeln, sich treffen, besuchen, passen, sich einigen, übereinkommen
   en: come together, meet, suit | gather, assemble, agree, fit
 persuadere:

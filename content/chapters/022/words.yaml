@@ -62,12 +62,11 @@ iniuria:
   en: wrong, injustice, insult | injury, harm, wrongdoing
 
 accidere:
-  verb: accidere, accidō, accidī; intransitive noImperative noPassive
+  verb: accidere, accidō, accidī; intransitive thirdPersonOnly noPassive
   de: geschehen, sich ereignen, zustoßen | passieren, vorfallen, widerfahren
   en: happen | occur, take place, befall
-  overrides: { "1": "", "2": "" }
 constituere:
-  verb: cōnstituere, cōnstituō, cōnstituī, cōnstitūtum
+  verb: cōnstituere, cōnstituō, cōnstituī, cōnstitūtum; thirdPersonPassive
   de: beschließen, festsetzen, aufstellen | festlegen, sich entschließen, entscheiden, bestimmen, errichten, gründen
   en: decide, fix, set up | establish, determine, resolve, appoint, arrange
 nuntius:
@@ -84,7 +83,7 @@ denique:
   en: finally, in short | at last, lastly, in the end, eventually
 
 ascendere:
-  verb: ascendere/adscendere, ascendō/adscendō, ascendī/adscendī, ascēnsum/adscēnsum
+  verb: ascendere/adscendere, ascendō/adscendō, ascendī/adscendī, ascēnsum/adscēnsum; thirdPersonPassive
   de: hinaufsteigen, besteigen | steigen, ersteigen, aufsteigen, emporsteigen, klettern, hinaufklettern
   en: climb, go up | ascend, climb up, mount, board
 vertere:

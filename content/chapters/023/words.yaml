@@ -83,7 +83,7 @@ durus:
   en: hard, harsh | tough, hard-hearted, stern, rough
 
 gerere:
-  verb: gerere, gerō, gessī, gestum
+  verb: gerere, gerō, gessī, gestum; thirdPersonPassive
   de: tragen, (Krieg) führen, ausführen, (mit sē) sich verhalten | sich benehmen, verrichten, tun, verwalten, vollbringen
   en: wear, wage (war), carry out, (with sē) behave | carry, bear, do, carry on, manage, conduct
 virtus:

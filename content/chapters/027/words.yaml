@@ -74,7 +74,7 @@ audere:
   de: wagen | sich trauen, riskieren, sich getrauen
   en: dare | venture, risk, dare to
 postulare:
-  verb: postulāre, postulō, postulāvī, postulātum
+  verb: postulāre, postulō, postulāvī, postulātum; thirdPersonPassive
   de: fordern, verlangen | beanspruchen, einfordern
   en: demand | ask for, claim, require, request
 reliquus:

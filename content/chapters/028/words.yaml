@@ -52,6 +52,7 @@ dignus:
   adj: dignus, digna, dignum + abl
   de: würdig, wert | angemessen
   en: worthy (of), deserving (of) | worth, fitting
+  overrides: {adv superl: ""}
 primum:
   adv: prīmum
   de: zuerst, zum ersten Mal | erstens, zunächst, erstmals, als Erstes, erst, anfangs
@@ -95,7 +96,7 @@ probare:
   de: gutheißen, prüfen, beweisen | billigen, für gut befinden, anerkennen, nachweisen, gut finden, zustimmen
   en: approve (of), test, prove | examine, demonstrate, commend, accept
 committere:
-  verb: committere, committō, commīsī, commissum
+  verb: committere, committō, commīsī, commissum; thirdPersonPassive
   de: (eine Tat) begehen, (einen Kampf) beginnen, anvertrauen | veranstalten, verüben, zustande bringen, überlassen, übergeben, austragen
   en: commit, begin (a battle), entrust | join (battle), start, perpetrate, engage in
 tunc:
@@ -116,7 +117,7 @@ ingenium:
   de: Begabung, Talent, Wesen | Geist, Verstand, Charakter, Anlage, Veranlagung, Fähigkeit, Scharfsinn
   en: talent, ability, character | intellect, nature, genius, intelligence, cleverness, disposition
 efficere:
-  verb: efficere, efficiō, effēcī, effectum
+  verb: efficere, efficiō, effēcī, effectum; thirdPersonPassive
   de: bewirken, zustande bringen, herstellen | erreichen, schaffen, vollenden, hervorbringen, durchsetzen, machen, ausrichten, verursachen
   en: achieve, bring about, make | accomplish, carry out, cause, effect, produce, complete
 ultimus:

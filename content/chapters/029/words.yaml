@@ -32,7 +32,7 @@ insidiae:
   de: Hinterhalt, Falle, Anschlag | Hinterlist, Attentat, List, Nachstellung, Intrige
   en: ambush, trap, plot | treachery, trick, trickery, snare
 cavere:
-  verb: cavēre, caveō, cāvī, cautum + acc
+  verb: cavēre, caveō, cāvī, cautum + acc; thirdPersonPassive
   de: sich hüten (vor), sich in Acht nehmen (vor) | aufpassen, sich vorsehen, achtgeben, vorsichtig sein, Vorsorge treffen, meiden
   en: beware (of), guard against | be on one’s guard, take care, be careful, watch out (for), look out (for), avoid
 existimare:

@@ -97,7 +97,7 @@ alienus:
   de: fremd, abgeneigt | anderen gehörend, einem anderen gehörend, fremdartig, unpassend, ausländisch
   en: someone else’s, foreign | another’s, other people’s, belonging to another, strange, alien, unsuitable, averse
 ignorare:
-  verb: ignōrāre, ignōrō, ignōrāvī, ignōrātum
+  verb: ignōrāre, ignōrō, ignōrāvī, ignōrātum; thirdPersonPassive
   de: nicht kennen, nicht wissen | verkennen, unwissend sein, keine Ahnung haben
   en: not know, be unaware (of) | be ignorant (of), do not know, not to know
 auctoritas:

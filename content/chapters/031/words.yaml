@@ -21,7 +21,7 @@ rus:
   en: countryside, country estate | country, farm, estate, land
 
 adire:
-  verb: adīre, adeō, adiī, aditum
+  verb: adīre, adeō, adiī, aditum; thirdPersonPassive
   de: herangehen (an), aufsuchen, sich wenden an | hingehen (zu), herantreten (an), besuchen, angreifen, sich nähern, zugehen auf, bitten
   en: go up to, approach, visit | go to, go towards, come to, turn to, attack
 exire:
@@ -42,7 +42,7 @@ gaudium:
   en: joy, delight | gladness, pleasure, happiness
 
 transire:
-  verb: trānsīre, trānseō, trānsiī, trānsitum
+  verb: trānsīre, trānseō, trānsiī, trānsitum; thirdPersonPassive
   de: überqueren, hinübergehen, überschreiten | durchqueren, vorübergehen, vorbeigehen, übergehen, vergehen
   en: cross, go across | go over, cross over, pass, pass by, pass through
 comes:
@@ -63,7 +63,7 @@ inde:
   en: from there, then | thence, after that, from that place, next, from then on, therefore
 
 inire:
-  verb: inīre, ineō, iniī, initum
+  verb: inīre, ineō, iniī, initum; thirdPersonPassive
   de: hineingehen, betreten, beginnen | eintreten, anfangen, eingehen, antreten, reingehen
   en: go into, enter, begin | go in, start, enter into, enter upon, come in
 perire:
@@ -71,7 +71,7 @@ perire:
   de: umkommen, zugrunde gehen | sterben, untergehen, zu Grunde gehen, verloren gehen, ums Leben kommen
   en: perish, die | be lost, be destroyed, be killed, be ruined
 effugere:
-  verb: effugere, effugiō, effūgī
+  verb: effugere, effugiō, effūgī; thirdPersonPassive
   de: entkommen, entfliehen | entgehen, fliehen, entrinnen, flüchten, entwischen, vermeiden
   en: escape | flee, get away, avoid, run away, escape from, flee from
 paratus:
@@ -105,7 +105,7 @@ praeter:
   en: except, besides, past | apart from, except for, beyond, but, other than
 
 subire:
-  verb: subīre, subeō, subiī, subitum
+  verb: subīre, subeō, subiī, subitum; thirdPersonPassive
   de: auf sich nehmen, (unter etwas) gehen, herangehen | ertragen, sich unterziehen, erdulden, übernehmen, sich nähern, erleiden
   en: undergo, go under, come up (to) | endure, face, take on, approach, suffer, submit to, undertake
   overrides: {perf pass: "", plup pass: "", futp pass: ""}

@@ -32,7 +32,7 @@ epistula:
   de: Brief | Schreiben
   en: letter (to someone) | epistle
 sustinere:
-  verb: sustinēre, sustineō, sustinuī
+  verb: sustinēre, sustineō, sustinuī; thirdPersonPassive
   de: aushalten, standhalten, stützen | ertragen, tragen, aufhalten, hochhalten, aufrechthalten, aufrechterhalten
   en: withstand, bear, hold up | endure, support, sustain, hold out against, hold back, hold off, stand
 crimen:
@@ -121,6 +121,6 @@ carere:
   de: nicht haben, frei sein (von), entbehren | verzichten (auf), verzichten müssen, ohne etwas sein, vermissen
   en: lack, be without, be free (from) | not have, do without, go without, be free of, miss
 parere-bear:
-  verb: parere, pariō, peperī, partum
+  verb: parere, pariō, peperī, partum; thirdPersonPassive
   de: zur Welt bringen, hervorbringen, erwerben | gebären, auf die Welt bringen, erzeugen, schaffen, verschaffen, gewinnen
   en: give birth (to), produce, gain | bear, bring forth, create, acquire, win, obtain

@@ -99,7 +99,7 @@ praeesse:
   de: an der Spitze stehen, leiten, befehligen | vorstehen, anführen, führen, kommandieren, verwalten
   en: be in charge (of), be in command (of) | command, lead, be at the head (of), preside (over), govern
 demonstrare:
-  verb: dēmōnstrāre, dēmōnstrō, dēmōnstrāvī, dēmōnstrātum
+  verb: dēmōnstrāre, dēmōnstrō, dēmōnstrāvī, dēmōnstrātum; thirdPersonPassive
   de: zeigen, darlegen, beweisen | hinweisen (auf), nachweisen, erklären, aufzeigen, demonstrieren
   en: show, point out, prove | demonstrate, explain, indicate, describe
 vetus:
@@ -116,11 +116,11 @@ beneficium:
   de: Wohltat, Gefallen | Gefälligkeit, gute Tat, Gunst, Dienst
   en: kindness, favour | favor, good deed, benefit, service, act of kindness, good turn
 decernere:
-  verb: dēcernere, dēcernō, dēcrēvī, dēcrētum
+  verb: dēcernere, dēcernō, dēcrēvī, dēcrētum; thirdPersonPassive
   de: beschließen, entscheiden, zuerkennen | bestimmen, festsetzen, anordnen, sich entschließen
   en: decide, decree | resolve, determine, settle, vote, award
 censere:
-  verb: cēnsēre, cēnseō, cēnsuī, cēnsum
+  verb: cēnsēre, cēnseō, cēnsuī, cēnsum; thirdPersonPassive
   de: meinen, schätzen, beschließen | der Ansicht sein, der Meinung sein, glauben, denken, einschätzen, beantragen, stimmen (für)
   en: think, assess, vote (for) | be of the opinion, believe, consider, judge, estimate, propose, recommend, decree
 dives:

@@ -53,7 +53,7 @@ negotium:
   de: Geschäft, Aufgabe | Angelegenheit, Arbeit, Tätigkeit, Auftrag, Beschäftigung, Mühe
   en: business, task | job, work, affair, matter, occupation, trouble
 suscipere:
-  verb: suscipere, suscipiō, suscēpī, susceptum
+  verb: suscipere, suscipiō, suscēpī, susceptum; thirdPersonPassive
   de: übernehmen, unternehmen, auf sich nehmen | aufnehmen, annehmen, beginnen, auffangen
   en: undertake, take on | take up, accept, take upon oneself, begin
 cenare:

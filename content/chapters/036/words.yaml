@@ -73,6 +73,7 @@ infelix:
   adj: īnfēlīx, īnfēlīcis
   de: unglücklich | unselig, erfolglos, unglückselig, elend, glücklos
   en: unhappy, unlucky | unfortunate, wretched, ill-fated, miserable, unsuccessful
+  overrides: {adv superl: ""}
 dolor:
   noun: dolor, dolōris m.
   de: Schmerz, Kummer | Leid, Trauer, Schmerzen, Ärger
@@ -81,7 +82,6 @@ cor:
   noun: cor, cordis n.
   de: Herz | Gemüt
   en: heart
-  overrides: {gen pl: ""}
 
 furor:
   noun: furor, furōris m.
@@ -118,7 +118,7 @@ communis:
   en: common, shared | general, joint, communal, public, universal
   overrides: {comp: "", superl: ""}
 obtinere:
-  verb: obtinēre, obtineō, obtinuī, obtentum
+  verb: obtinēre, obtineō, obtinuī, obtentum; thirdPersonPassive
   de: innehaben, behaupten, erlangen | besitzen, festhalten, in Besitz haben, besetzt halten, erhalten, erreichen, einnehmen, durchsetzen
   en: hold, maintain, obtain | possess, occupy, keep, gain, get, acquire
 verum:

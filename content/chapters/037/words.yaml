@@ -31,6 +31,7 @@ divinus:
   adj: dīvīnus, dīvīna, dīvīnum
   de: göttlich | himmlisch, prophetisch
   en: divine | godlike, of the gods, heavenly, prophetic
+  overrides: {adv superl: ""}
 complere:
   verb: complēre, compleō, complēvī, complētum
   de: füllen, erfüllen | anfüllen, auffüllen, ausfüllen, vollmachen, vollenden
@@ -116,7 +117,7 @@ extra:
   de: außerhalb (von) | außer, außen, aus … hinaus
   en: outside | beyond, outside of, out of
 tendere:
-  verb: tendere, tendō, tetendī, tentum/tēnsum
+  verb: tendere, tendō, tetendī, tentum/tēnsum; thirdPersonPassive
   de: ausstrecken, spannen, streben (nach) | strecken, ausspannen, dehnen, eilen, ziehen
   en: stretch (out), head (for), strive | extend, hold out, spread, aim, make for, make one's way
 restituere:

@@ -84,7 +84,7 @@ intra:
   en: within, inside | inside of, in, into
 
 statuere:
-  verb: statuere, statuō, statuī, statūtum
+  verb: statuere, statuō, statuī, statūtum; thirdPersonPassive
   de: aufstellen, festsetzen, beschließen | errichten, hinstellen, bestimmen, festlegen, entscheiden
   en: set up, fix, decide | erect, put up, place, establish, determine, resolve, decree
 egregius:
@@ -116,6 +116,7 @@ falsus:
   adj: falsus, falsa, falsum
   de: falsch, unwahr | gefälscht, unecht, erlogen, irrig, unrichtig
   en: false, untrue | wrong, fake, mistaken, deceptive, incorrect
+  overrides: {adv superl: ""}
 haerere:
   verb: haerēre, haereō, haesī, haesum; intransitive
   de: stecken bleiben, hängen, haften | hängen bleiben, steckenbleiben, hängenbleiben, festsitzen, feststecken, stecken, kleben, festhängen

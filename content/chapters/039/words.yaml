@@ -7,7 +7,7 @@ donec:
   de: bis, solange | solange bis, so lange bis, solange als, so lange wie
   en: until, as long as | till, while, so long as
 canere:
-  verb: canere, canō, cecinī
+  verb: canere, canō, cecinī; thirdPersonPassive
   de: singen, (ein Instrument) spielen, besingen | ertönen, blasen, musizieren
   en: sing, play (an instrument), sing of | sound, chant, sing about
 lyra:
@@ -39,6 +39,7 @@ perdere:
   verb: perdere, perdō, perdidī, perditum
   de: verlieren, zugrunde richten, verschwenden | vernichten, verderben, zerstören, vergeuden, ruinieren, zu Grunde richten
   en: lose, ruin, waste | destroy, squander
+  overrides: {pres pass: "", impf pass: "", fut ind pass: ""}
 
 preces:
   noun: precēs, precum f.
@@ -95,7 +96,7 @@ opera:
   de: Mühe, Arbeit, Hilfe | Bemühung, Anstrengung, Tätigkeit, Dienst
   en: effort, work, help | trouble, pains, service, labour, labor, attention
 fingere:
-  verb: fingere, fingō, fīnxī, fictum
+  verb: fingere, fingō, fīnxī, fictum; thirdPersonPassive
   de: sich ausdenken, formen, vortäuschen | erfinden, erdichten, ausdenken, bilden, gestalten, ersinnen, heucheln
   en: make up, shape, pretend | invent, form, mould, mold, fashion, imagine, feign, devise
 plerique:

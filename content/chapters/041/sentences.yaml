@@ -32,7 +32,7 @@
   [S Opus ūtile] [A ā nōbīs] [V perficitur].
   Ein nützliches Werk wird von uns vollendet.
   A useful piece of work is being completed by us.
-  not: perficimur, perficiuntur, nōs
+  not: perficimus, perficiuntur, nōs
 
   [A Ā viātōribus] [A saepe] [V salūtāmur].
   Wir werden oft von Reisenden gegrüßt.

@@ -33,7 +33,7 @@ miscere:
   de: mischen, verwirren | vermischen, mengen, vermengen, durcheinanderbringen, in Verwirrung bringen
   en: mix, confuse | mingle, blend, mix up, stir up, throw into confusion
 addere:
-  verb: addere, addō, addidī, additum
+  verb: addere, addō, addidī, additum; thirdPersonPassive
   de: hinzufügen | dazugeben, hinzugeben, hinzutun, beifügen, anfügen, zufügen, ergänzen, addieren
   en: add | add on, add to, attach, give in addition
 tegere:
@@ -63,7 +63,7 @@ super:
   en: over, above, on top of | on, upon, beyond, onto
 
 exstruere:
-  verb: exstruere/extruere, exstruō/extruō, exstrūxī/extrūxī, exstrūctum/extrūctum
+  verb: exstruere/extruere, exstruō/extruō, exstrūxī/extrūxī, exstrūctum/extrūctum; thirdPersonPassive
   de: errichten, aufschichten | bauen, erbauen, aufbauen, aufhäufen, auftürmen
   en: build, pile up | construct, erect, build up, put up, heap up, raise
 columna:
@@ -75,7 +75,7 @@ viator:
   de: Reisender, Wanderer | Reisende, Wandersmann
   en: traveller | traveler, wayfarer
 perficere:
-  verb: perficere, perficiō, perfēcī, perfectum
+  verb: perficere, perficiō, perfēcī, perfectum; thirdPersonPassive
   de: vollenden, fertigstellen, durchsetzen | ausführen, beenden, fertig machen, fertig stellen, zustande bringen, erreichen, bewirken
   en: complete, finish, achieve | accomplish, carry out, bring about, perfect
 utilis:

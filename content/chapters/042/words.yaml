@@ -104,7 +104,7 @@ item:
   en: likewise, also | in the same way, similarly, too, as well
 
 repetere:
-  verb: repetere, repetō, repetīvī, repetītum
+  verb: repetere, repetō, repetīvī, repetītum; thirdPersonPassive
   de: wiederholen, zurückverlangen | zurückfordern, zurückholen, wieder aufsuchen
   en: repeat, demand back | ask back, claim back, reclaim, claim, seek again, return to, revise, go over again
 consuetudo:

@@ -66,7 +66,7 @@ inopia:
   de: Mangel, Not | Armut, Knappheit, Mittellosigkeit
   en: lack, need | shortage, scarcity, want, poverty
 desperare:
-  verb: dēspērāre, dēspērō, dēspērāvī, dēspērātum
+  verb: dēspērāre, dēspērō, dēspērāvī, dēspērātum; thirdPersonPassive
   de: verzweifeln, die Hoffnung aufgeben | verzweifeln an, die Hoffnung verlieren, aufgeben
   en: despair, give up hope | despair of, lose hope, give up
 pergere:
@@ -87,7 +87,7 @@ monumentum:
   de: Denkmal, Grabmal | Monument, Mahnmal, Andenken, Erinnerungszeichen
   en: monument, memorial | tomb, reminder, record
 tribuere:
-  verb: tribuere, tribuō, tribuī, tribūtum
+  verb: tribuere, tribuō, tribuī, tribūtum; thirdPersonPassive
   de: zuteilen, erweisen | zuweisen, gewähren, schenken, geben, verleihen, zuschreiben, zugestehen
   en: grant, assign | give, bestow, allot, award, confer, attribute
 sanctus:

@@ -7,7 +7,7 @@ pratum:
   de: Wiese | Weide, Aue
   en: meadow | field, pasture
 carpere:
-  verb: carpere, carpō, carpsī, carptum
+  verb: carpere, carpō, carpsī, carptum; thirdPersonPassive
   de: pflücken, abrupfen | abpflücken, rupfen, zupfen, abreißen, genießen
   en: pick, pluck | gather, harvest, seize, enjoy
 invitus:
@@ -53,11 +53,11 @@ matrimonium:
   de: Ehe | Heirat, Ehestand
   en: marriage | matrimony, wedlock
 permittere:
-  verb: permittere, permittō, permīsī, permissum
+  verb: permittere, permittō, permīsī, permissum; thirdPersonPassive
   de: erlauben, überlassen | gestatten, zulassen, anvertrauen, lassen
   en: allow, entrust | permit, let, hand over, leave, grant
 concedere:
-  verb: concēdere, concēdō, concessī, concessum
+  verb: concēdere, concēdō, concessī, concessum; thirdPersonPassive
   de: zugestehen, erlauben, nachgeben | gewähren, einräumen, gestatten, zugeben, überlassen, weichen
   en: grant, allow, give way | concede, permit, yield, admit, give in, withdraw
 

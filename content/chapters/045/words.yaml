@@ -24,7 +24,7 @@ meridies:
   de: Mittag, Süden | Mittagszeit
   en: midday, south | noon
 arare:
-  verb: arāre, arō, arāvī, arātum
+  verb: arāre, arō, arāvī, arātum; thirdPersonPassive
   de: pflügen | ackern, beackern, umpflügen, bestellen
   en: plough | plow, till, cultivate
 aratrum:
@@ -95,7 +95,7 @@ numerare:
   de: zählen | abzählen, aufzählen, rechnen, zahlen, auszahlen
   en: count | number, count up, count out, reckon, pay
 finire:
-  verb: fīnīre, fīniō, fīnīvī, fīnītum
+  verb: fīnīre, fīniō, fīnīvī, fīnītum; thirdPersonPassive
   de: beenden, begrenzen | beendigen, abschließen, enden, aufhören, festsetzen
   en: end, limit | finish, put an end to, conclude, stop, bound
 cessare:
@@ -104,7 +104,7 @@ cessare:
   en: delay, be idle, slacken | hesitate, dawdle, hold back, rest, stop, cease, do nothing
 
 praedicare:
-  verb: praedicāre, praedicō, praedicāvī, praedicātum
+  verb: praedicāre, praedicō, praedicāvī, praedicātum; thirdPersonPassive
   de: rühmen, (öffentlich) verkünden | preisen, loben, ausrufen, behaupten, erklären, bekannt machen
   en: praise, proclaim | declare, announce, boast, extol, make known
 palam:

@@ -37,7 +37,7 @@ creber:
   de: häufig, zahlreich, dicht | wiederholt, gedrängt, dicht gedrängt
   en: frequent, numerous, crowded | repeated, thick, dense, close together
 deficere:
-  verb: dēficere, dēficiō, dēfēcī, dēfectum
+  verb: dēficere, dēficiō, dēfēcī, dēfectum; thirdPersonPassive
   de: ausgehen, im Stich lassen, abfallen (von) | fehlen, mangeln, zu Ende gehen, nachlassen, abnehmen, ermatten, schwinden, versagen, verlassen
   en: run out, fail, revolt (from) | run short, give out, be lacking, desert, defect, rebel, weaken, let down
 
@@ -79,7 +79,7 @@ avertere:
   de: abwenden, ablenken | wegwenden, wegdrehen, abwehren, fernhalten, vertreiben, abbringen
   en: turn away, avert | divert, turn aside, ward off, distract
 simulare:
-  verb: simulāre, simulō, simulāvī, simulātum
+  verb: simulāre, simulō, simulāvī, simulātum; thirdPersonPassive
   de: vortäuschen, so tun als ob | vorgeben, heucheln, nachahmen, simulieren, vorspiegeln, so tun
   en: pretend, feign | fake, simulate, imitate
 

@@ -108,7 +108,7 @@ versus:
   de: Vers, Zeile | Verszeile, Reihe, Linie
   en: line (of poetry), verse | line of verse, row
 omittere:
-  verb: omittere, omittō, omīsī, omissum
+  verb: omittere, omittō, omīsī, omissum; thirdPersonPassive
   de: aufgeben, übergehen, unterlassen | auslassen, weglassen, loslassen, beiseitelassen, beiseite lassen, fallen lassen, sein lassen
   en: give up, leave out, let go | omit, abandon, pass over, neglect, disregard, lay aside, drop, leave off
 ter:

@@ -112,7 +112,7 @@ consuescere:
   de: sich gewöhnen (an), (Perfekt) gewohnt sein | sich angewöhnen, sich daran gewöhnen, pflegen
   en: get used (to), (perfect) be accustomed (to) | become accustomed (to), grow accustomed (to), get accustomed (to), become used to, be used to, accustom oneself
 adicere:
-  verb: adicere, adiciō, adiēcī, adiectum
+  verb: adicere, adiciō, adiēcī, adiectum; thirdPersonPassive
   de: hinzufügen | dazutun, hinzutun, dazugeben, anfügen, beifügen, ergänzen, hinwerfen, dazuwerfen
   en: add | add to, attach, throw to, throw towards
 qua:

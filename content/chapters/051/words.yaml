@@ -32,7 +32,7 @@ cera:
   de: Wachs, Wachstafel | Schreibtafel
   en: wax, wax tablet | writing tablet, tablet, beeswax
 componere:
-  verb: compōnere, compōnō, composuī, compositum
+  verb: compōnere, compōnō, composuī, compositum; thirdPersonPassive
   de: zusammensetzen, ordnen, verfassen, vergleichen | zusammenstellen, zusammenfügen, zusammenlegen, abfassen, anordnen, dichten, schlichten, beilegen
   en: put together, arrange, compose, compare | assemble, construct, build, write, settle, put in order, place together
 levis:
@@ -92,7 +92,7 @@ occultus:
   de: verborgen, geheim | versteckt, heimlich
   en: hidden, secret | concealed, covert
 inicere:
-  verb: inicere, iniciō, iniēcī, iniectum
+  verb: inicere, iniciō, iniēcī, iniectum; thirdPersonPassive
   de: hineinwerfen, einflößen | einjagen, werfen auf, werfen in, daraufwerfen, überwerfen, einwerfen, anlegen
   en: throw in, throw on, inspire (a feeling) | throw into, throw onto, throw over, put on, instil, instill, strike into, cause, inject
 peccare:
@@ -100,7 +100,7 @@ peccare:
   de: einen Fehler machen, sündigen | Fehler machen, einen Fehler begehen, sich vergehen, Unrecht tun, falsch handeln, fehlen, sich irren
   en: do wrong, make a mistake, sin | err, go wrong, offend, make mistakes, commit a fault, blunder
 temperare:
-  verb: temperāre, temperō, temperāvī, temperātum + acc/dat
+  verb: temperāre, temperō, temperāvī, temperātum + acc/dat; thirdPersonPassive
   de: mäßigen, lenken, (mit Dativ) schonen | Maß halten, maßhalten, sich mäßigen, mildern, zügeln, beherrschen, ordnen, mischen, sich enthalten, sich zurückhalten
   en: moderate, control, (with dative) spare | temper, restrain, regulate, govern, rule, mix, blend, refrain (from), be moderate
 
@@ -109,7 +109,7 @@ traducere:
   de: hinüberführen | hinüberbringen, übersetzen, führen über, herüberführen, überführen, vorbeiführen, verbringen
   en: lead across | take across, bring across, lead over, bring over, transfer, lead past
 intermittere:
-  verb: intermittere, intermittō, intermīsī, intermissum
+  verb: intermittere, intermittō, intermīsī, intermissum; thirdPersonPassive
   de: unterbrechen, verstreichen lassen | aussetzen, einstellen, unterlassen, pausieren, dazwischen frei lassen, vergehen lassen
   en: interrupt, let pass | break off, leave off, suspend, pause, stop, discontinue, leave a gap
 succedere:

@@ -28,11 +28,11 @@ seditio:
   de: Aufstand, Aufruhr | Meuterei, Empörung, Rebellion, Revolte, Zwist, Zwietracht, Erhebung
   en: uprising, mutiny | rebellion, revolt, sedition, insurrection, riot, rising, discord
 vastare:
-  verb: vastāre, vastō, vastāvī, vastātum
+  verb: vastāre, vastō, vastāvī, vastātum; thirdPersonPassive
   de: verwüsten | verheeren, zerstören
   en: lay waste, devastate | ravage, destroy, lay waste to, ruin
 diripere:
-  verb: dīripere, dīripiō, dīripuī, dīreptum
+  verb: dīripere, dīripiō, dīripuī, dīreptum; thirdPersonPassive
   de: plündern | ausplündern, ausrauben, rauben, zerreißen, auseinanderreißen
   en: plunder | loot, sack, pillage, ransack, tear apart
 tumultus:
@@ -88,7 +88,7 @@ praeceptum:
   de: Vorschrift, Anweisung, Lehre | Regel, Befehl, Weisung, Gebot, Anordnung, Rat, Auftrag
   en: instruction, rule, teaching | order, command, precept, direction, advice, maxim, lesson
 explicare:
-  verb: explicāre, explicō, explicāvī/explicuī, explicātum/explicitum
+  verb: explicāre, explicō, explicāvī/explicuī, explicātum/explicitum; thirdPersonPassive
   de: erklären, entfalten | erläutern, darlegen, erörtern, ausbreiten, auseinanderfalten, aufrollen, entwickeln
   en: explain, unfold | set out, expound, spread out, unroll, deploy, disentangle
 plerumque:

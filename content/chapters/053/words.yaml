@@ -53,7 +53,7 @@ instrumentum:
   de: Werkzeug, Gerät | Instrument, Hilfsmittel, Mittel, Ausrüstung, Ausstattung
   en: tool, equipment | instrument, implement, means, apparatus, utensil
 edere-publish:
-  verb: ēdere, ēdō, ēdidī, ēditum
+  verb: ēdere, ēdō, ēdidī, ēditum; thirdPersonPassive
   de: herausgeben, von sich geben, (Spiele) veranstalten | veröffentlichen, bekannt machen, bekanntmachen, bekannt geben, verkünden, hervorbringen, ausstoßen, äußern
   en: publish, give out, put on (games) | utter, produce, emit, put out, bring forth, make known, announce, declare, issue
 undecim:
@@ -70,7 +70,7 @@ pingere:
   de: malen, bemalen | zeichnen, anmalen, ausmalen, darstellen, schmücken, sticken
   en: paint | draw, depict, portray, colour, color, decorate, embroider
 significare:
-  verb: significāre, significō, significāvī, significātum
+  verb: significāre, significō, significāvī, significātum; thirdPersonPassive
   de: anzeigen, bedeuten | bezeichnen, zeigen, andeuten, zu erkennen geben, zu verstehen geben, ein Zeichen geben, ankündigen, meinen
   en: indicate, mean | show, signify, signal, make known, point out, denote, make a sign
 rarus:
@@ -108,7 +108,7 @@ praeficere:
   de: an die Spitze stellen | die Leitung übertragen, das Kommando übertragen, das Kommando geben, den Befehl übertragen, mit der Führung beauftragen, voranstellen, einsetzen
   en: put in charge (of) | put in command (of), place in charge (of), place in command (of), set over, appoint
 exigere:
-  verb: exigere, exigō, exēgī, exāctum
+  verb: exigere, exigō, exēgī, exāctum; thirdPersonPassive
   de: fordern, vertreiben, (Zeit) verbringen | verlangen, einfordern, eintreiben, hinaustreiben, vollenden, prüfen
   en: demand, drive out, spend (time) | require, exact, collect, expel, complete, finish, pass, examine
 sponte:

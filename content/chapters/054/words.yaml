@@ -70,7 +70,7 @@ recedere:
   de: zurückweichen, sich zurückziehen | zurückgehen, weichen, sich entfernen, zurücktreten, weggehen
   en: draw back, withdraw | retreat, go back, move back, fall back, recede, retire, give way, step back, go away
 vallum:
-  noun: vāllum, vāllī n.
+  noun: vāllum, vāllī n.; singularOnly
   de: Wall | Schutzwall, Lagerwall, Verschanzung, Palisade, Palisaden, Schanze
   en: rampart | palisade, wall, earthwork, stockade, entrenchment
 turris:
@@ -108,7 +108,7 @@ infestus:
   de: feindlich, bedrohlich, unsicher | feindselig, gefährlich, kampfbereit, angriffsbereit, gefährdet, bedroht, feindlich gesinnt
   en: hostile, threatening, unsafe | dangerous, aggressive, ready to attack, infested, troubled
 prospicere:
-  verb: prōspicere, prōspiciō, prōspexī, prōspectum + acc/dat
+  verb: prōspicere, prōspiciō, prōspexī, prōspectum + acc/dat; thirdPersonPassive
   de: Ausschau halten, vorhersehen, (mit Dativ) sorgen für | ausschauen, hinausschauen, in die Ferne schauen, vorausschauen, voraussehen, erblicken, von fern sehen, sorgen, vorsorgen
   en: look out, foresee, (with dative) provide for | look ahead, look forward, see in the distance, watch, look out on, take care of, provide, look after
 domesticus:

@@ -51,7 +51,7 @@ limen:
   de: Schwelle | Türschwelle, Eingang, Tür
   en: threshold | doorstep, doorway, entrance
 recusare:
-  verb: recūsāre, recūsō, recūsāvī, recūsātum
+  verb: recūsāre, recūsō, recūsāvī, recūsātum; thirdPersonPassive
   de: ablehnen, sich weigern | zurückweisen, verweigern, ausschlagen, abweisen, Einspruch erheben
   en: refuse, reject | decline, turn down, object (to), protest
 exitus:

@@ -49,13 +49,14 @@ iurare:
   de: schwören | einen Eid leisten, einen Eid ablegen, einen Eid schwören, beschwören, geloben
   en: swear, take an oath | swear an oath, vow
 affirmare:
-  verb: affirmāre/adfirmāre, affirmō/adfirmō, affirmāvī/adfirmāvī, affirmātum/adfirmātum
+  verb: affirmāre/adfirmāre, affirmō/adfirmō, affirmāvī/adfirmāvī, affirmātum/adfirmātum; thirdPersonPassive
   de: versichern, behaupten, bekräftigen | beteuern, bestätigen
   en: declare, assert, confirm | affirm, maintain, state, assure, insist, claim
 scelestus:
   adj: scelestus, scelesta, scelestum
   de: verbrecherisch, frevelhaft | ruchlos, verrucht, schurkisch, böse, kriminell, niederträchtig, Verbrecher, Schurke
   en: wicked, criminal | villainous, evil, infamous, villain, scoundrel
+  overrides: {adv comp: "", adv superl: ""}
 hercle:
   interj: hercle/mehercle, hercule/mehercule
   de: beim Herkules!, wahrhaftig! | bei Herkules, beim Hercules, bei Gott, wirklich, fürwahr, wahrlich
@@ -69,6 +70,7 @@ insanus:
   adj: īnsānus, īnsāna, īnsānum
   de: verrückt, wahnsinnig | unvernünftig, unsinnig, irre, rasend, toll, von Sinnen
   en: mad, insane | crazy, senseless, frantic, out of one's mind
+  overrides: {adv superl: ""}
 stupere:
   verb: stupēre, stupeō, stupuī; intransitive
   de: staunen, verblüfft sein | stutzen, erstaunt sein, starr sein, sprachlos sein, sich wundern, bestaunen

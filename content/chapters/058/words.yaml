@@ -112,7 +112,7 @@ desiderium:
   de: Sehnsucht, Verlangen | Wunsch, Bedürfnis, Sehnen
   en: longing, desire | yearning, wish, need, sense of loss
 intendere:
-  verb: intendere, intendō, intendī, intentum
+  verb: intendere, intendō, intendī, intentum; thirdPersonPassive
   de: richten (auf), anspannen, beabsichtigen | spannen, anstrengen, ausstrecken, lenken, zielen, vorhaben
   en: direct (at), stretch, intend | aim, strain, stretch out, exert, turn, direct towards, extend
 verberare:

@@ -2,6 +2,7 @@ pretiosus:
   adj: pretiōsus, pretiōsa, pretiōsum
   de: kostbar, wertvoll | teuer, kostspielig, edel
   en: precious, valuable | expensive, costly, dear
+  overrides: {adv superl: ""}
 gemma:
   noun: gemma, gemmae f.
   de: Edelstein, Knospe | Juwel, Gemme, Schmuckstein
@@ -15,7 +16,7 @@ matrona:
   de: (verheiratete) Frau, (vornehme) Dame | Ehefrau, Matrone, ehrbare Frau, vornehme Frau, Gattin
   en: (married) woman, lady | matron, wife, married lady
 ostentare:
-  verb: ostentāre, ostentō, ostentāvī, ostentātum
+  verb: ostentāre, ostentō, ostentāvī, ostentātum; thirdPersonPassive
   de: (stolz) zeigen, zur Schau stellen | vorzeigen, vorführen, prahlen, prahlen mit, angeben mit, herzeigen, hinhalten
   en: show off, display | show, exhibit, flaunt, parade, boast of, hold out
 
@@ -68,7 +69,7 @@ splendidus:
   de: glänzend, prächtig | strahlend, hell, leuchtend, herrlich, angesehen, glanzvoll
   en: bright, splendid | shining, brilliant, gleaming, glittering, magnificent, distinguished
 splendor:
-  noun: splendor, splendōris m.
+  noun: splendor, splendōris m.; singularOnly
   de: Glanz, Pracht | Ansehen, Schimmer, Helligkeit, Leuchten, Ruhm
   en: brightness, splendour | splendor, brilliance, gleam, glitter, shine, lustre, magnificence
 elegans:
@@ -97,7 +98,7 @@ subicere:
   de: unterwerfen, darunterlegen | unterordnen, unterlegen, darunter legen, legen unter, unterjochen, aussetzen
   en: subject, put under | subdue, place under, throw under, make subject, subjugate, subordinate, expose
 explorare:
-  verb: explōrāre, explōrō, explōrāvī, explōrātum
+  verb: explōrāre, explōrō, explōrāvī, explōrātum; thirdPersonPassive
   de: erkunden, erforschen | auskundschaften, untersuchen, prüfen, ausspähen, ermitteln
   en: explore, investigate | reconnoitre, reconnoiter, scout, spy out, find out, examine, test
 iussum:
@@ -114,14 +115,14 @@ modestus:
   de: bescheiden, maßvoll | besonnen, anständig, sittsam, gemäßigt, zurückhaltend
   en: modest, restrained | moderate, unassuming, well-behaved, temperate, humble
 merere:
-  verb: merēre, mereō, meruī, meritum
+  verb: merēre, mereō, meruī, meritum; thirdPersonPassive
   de: verdienen | sich verdienen, erwerben, sich verdient machen, wert sein
   en: deserve, earn | merit, be worthy of, gain, win
 exprimere:
-  verb: exprimere, exprimō, expressī, expressum
+  verb: exprimere, exprimō, expressī, expressum; thirdPersonPassive
   de: ausdrücken, auspressen, darstellen | herauspressen, herausdrücken, wiedergeben, nachbilden, abbilden, schildern, abnötigen
   en: express, squeeze out, portray | press out, squeeze, represent, depict, describe, extort, copy
 obire:
-  verb: obīre, obeō, obiī, obitum
+  verb: obīre, obeō, obiī, obitum; thirdPersonPassive
   de: sterben, (eine Aufgabe) übernehmen, besuchen | entgegengehen, bereisen, aufsuchen, auf sich nehmen, besorgen, erledigen, untergehen
   en: die, take on (a task), visit | meet, go to meet, undertake, attend to, carry out, perform, travel through, pass away

@@ -118,7 +118,7 @@ scriptor:
   de: Schriftsteller, Schreiber | Autor, Verfasser
   en: writer, author | scribe
 adimere:
-  verb: adimere, adimō, adēmī, adēmptum
+  verb: adimere, adimō, adēmī, adēmptum; thirdPersonPassive
   de: wegnehmen, nehmen | rauben, entziehen, entreißen, abnehmen, an sich nehmen
   en: take away | remove, take, deprive of, take from, rob
 desistere:

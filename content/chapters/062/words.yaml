@@ -41,7 +41,7 @@ grandis:
   en: large, great | big, grand, huge, tall, important, full-grown, old
 
 inferre:
-  verb: īnferre, īnferō, intulī, illātum/inlātum
+  verb: īnferre, īnferō, intulī, illātum/inlātum; thirdPersonPassive
   de: hineintragen, zufügen | hineinbringen, hereintragen, hereinbringen, antun, einflößen, einjagen, verursachen, beibringen
   en: carry in, inflict | bring in, carry into, bring into, cause, bring against, bring upon, inflict on
 conferre:
@@ -62,7 +62,7 @@ quietus:
   en: quiet, calm | peaceful, still, at rest, tranquil, restful
 
 perferre:
-  verb: perferre, perferō, pertulī, perlātum
+  verb: perferre, perferō, pertulī, perlātum; thirdPersonPassive
   de: ertragen, überbringen | aushalten, erdulden, durchstehen, erleiden, hinbringen, durchhalten
   en: endure, deliver | bear, suffer, put up with, undergo, carry through, convey
 deferre:
@@ -104,7 +104,7 @@ integer:
   en: whole, untouched, honest | intact, unharmed, undamaged, unhurt, complete, entire, fresh, upright, blameless
 
 differre:
-  verb: differre, differō, distulī, dīlātum
+  verb: differre, differō, distulī, dīlātum; thirdPersonPassive
   de: aufschieben, sich unterscheiden | verschieben, verschieden sein, unterscheiden, vertagen, verbreiten, auseinandertragen
   en: put off, differ | postpone, delay, defer, be different, scatter, spread
 praeferre:

@@ -46,11 +46,11 @@ focus:
   de: Herd, Feuerstelle | Feuerstätte, Kamin, Heim
   en: hearth, fireplace | fireside, home
 coquere:
-  verb: coquere, coquō, coxī, coctum
+  verb: coquere, coquō, coxī, coctum; thirdPersonPassive
   de: kochen, backen | braten, garen, sieden, zubereiten
   en: cook, boil, bake | roast
 apponere:
-  verb: appōnere/adpōnere, appōnō/adpōnō, apposuī/adposuī, appositum/adpositum
+  verb: appōnere/adpōnere, appōnō/adpōnō, apposuī/adposuī, appositum/adpositum; thirdPersonPassive
   de: (Speisen) vorsetzen, dazustellen | auftischen, servieren, auftragen, hinstellen, dazulegen, hinzufügen, hinlegen, danebenstellen
   en: serve (food), put beside | set before, serve up, place near, put near, place beside, add, put before
 lac:
@@ -100,16 +100,16 @@ imprimis:
   de: vor allem, besonders | insbesondere, in erster Linie, hauptsächlich, vornehmlich, vor allen Dingen
   en: above all, especially | particularly, in particular, chiefly, first of all, mainly, in the first place
 considerare:
-  verb: cōnsīderāre, cōnsīderō, cōnsīderāvī, cōnsīderātum
+  verb: cōnsīderāre, cōnsīderō, cōnsīderāvī, cōnsīderātum; thirdPersonPassive
   de: betrachten, überlegen, bedenken | erwägen, nachdenken, nachdenken über, prüfen, überdenken, ansehen
   en: look at (closely), consider | examine, inspect, contemplate, think about, reflect on, reflect, ponder, think over
 
 renovare:
-  verb: renovāre, renovō, renovāvī, renovātum
+  verb: renovāre, renovō, renovāvī, renovātum; thirdPersonPassive
   de: erneuern, wiederherstellen | renovieren, wieder aufnehmen, wiederaufnehmen, auffrischen, wieder beginnen, wiederholen
   en: renew, restore | renovate, revive, resume, refresh, repair, begin again
 minuere:
-  verb: minuere, minuō, minuī, minūtum
+  verb: minuere, minuō, minuī, minūtum; thirdPersonPassive
   de: verringern, vermindern | verkleinern, mindern, schmälern, schwächen, lindern, reduzieren, senken
   en: lessen, reduce | diminish, make smaller, decrease, weaken, lower, ease
 expedire:

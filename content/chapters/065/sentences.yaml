@@ -47,7 +47,7 @@
   {sub [C Sī] [V rogārer]}, [O vestīmenta] [V apportārem].
   Wenn ich gebeten würde, würde ich die Kleider herbeibringen.
   If I were being asked, I would bring the clothes.
-  not: rogārem, apportārer, apportābam
+  not: rogārem, apportāret, apportābam
 6: |
   {sub [C Sī] [S urbs] [V oppugnārētur]}, [O gladiōs] [V stringerēmus].
   Wenn die Stadt angegriffen würde, würden wir die Schwerter ziehen.

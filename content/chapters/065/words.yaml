@@ -1,5 +1,5 @@
 possidere:
-  verb: possidēre, possideō, possēdī, possessum
+  verb: possidēre, possideō, possēdī, possessum; thirdPersonPassive
   de: besitzen | haben, innehaben, in Besitz haben, im Besitz haben
   en: possess, own | have, hold, occupy
 avarus:
@@ -24,11 +24,11 @@ epulae:
   de: Festmahl, Speisen | Mahl, Festessen, Essen, Gastmahl, Mahlzeit, Gerichte, Bankett, Schmaus, Festschmaus
   en: feast, banquet, dishes | food, meal, dinner, feasting
 gustare:
-  verb: gustāre, gustō, gustāvī, gustātum
+  verb: gustāre, gustō, gustāvī, gustātum; thirdPersonPassive
   de: probieren, (eine Speise) kosten | schmecken, genießen, versuchen, verkosten
   en: taste, sample | try, have a taste of, enjoy, sip
 potare:
-  verb: pōtāre, pōtō, pōtāvī, pōtātum/pōtum
+  verb: pōtāre, pōtō, pōtāvī, pōtātum/pōtum; thirdPersonPassive
   de: trinken, zechen | saufen, austrinken
   en: drink | drink up, drink heavily, tipple
 sitis:
@@ -87,7 +87,7 @@ asinus:
   de: Esel
   en: donkey | ass
 apportare:
-  verb: apportāre/adportāre, apportō/adportō, apportāvī/adportāvī, apportātum/adportātum
+  verb: apportāre/adportāre, apportō/adportō, apportāvī/adportāvī, apportātum/adportātum; thirdPersonPassive
   de: herbeibringen, herbeitragen | bringen, mitbringen, herbringen, herbeischaffen, heranbringen, hintragen, überbringen
   en: bring, carry (to) | bring along, fetch, bring to, deliver, convey
 lente:
@@ -108,7 +108,7 @@ gignere:
   de: hervorbringen, erzeugen, gebären | zeugen, zur Welt bringen, verursachen, erschaffen
   en: produce, give birth to, beget | bear, bring forth, create, father, cause, generate
 stringere:
-  verb: stringere, stringō, strīnxī, strictum
+  verb: stringere, stringō, strīnxī, strictum; thirdPersonPassive
   de: (eine Waffe) ziehen, streifen, straff anziehen | zücken, abstreifen, berühren, schnüren, zusammenschnüren, zusammenziehen, abpflücken
   en: draw (a weapon), graze, draw tight | unsheathe, touch lightly, tighten, bind, strip off, pluck
 barba:

@@ -1,5 +1,5 @@
 conscendere:
-  verb: cōnscendere, cōnscendō, cōnscendī, cōnscēnsum
+  verb: cōnscendere, cōnscendō, cōnscendī, cōnscēnsum; thirdPersonPassive
   de: besteigen, an Bord gehen | hinaufsteigen, steigen auf, einsteigen, aufsteigen, ersteigen, sich einschiffen, erklimmen
   en: mount, board, climb | climb onto, climb into, climb up, get on, go on board, embark, ascend
 frenum:
@@ -12,10 +12,9 @@ temerarius:
   de: leichtsinnig, unbesonnen, verwegen | unüberlegt, waghalsig, tollkühn, unbedacht, leichtfertig
   en: reckless, rash | thoughtless, foolhardy, careless, hasty, imprudent
 suadere:
-  verb: suādēre, suādeō, suāsī, suāsum + dat/acc
+  verb: suādēre, suādeō, suāsī, suāsum + dat/acc; thirdPersonPassive
   de: raten, empfehlen | zureden, zuraten, anraten, raten zu, einen Rat geben
   en: advise, recommend, urge | suggest, give advice, counsel
-  overrides: {1 pass: "", 2 pass: ""}
 mandatum:
   noun: mandātum, mandātī n.
   de: Auftrag, Befehl | Anweisung, Weisung, Anordnung, Gebot
@@ -54,6 +53,7 @@ rapidus:
   adj: rapidus, rapida, rapidum
   de: reißend, schnell | rasend, rasch, ungestüm, rasend schnell, rasant
   en: rushing, swift | rapid, fast, quick, fast-flowing, fierce
+  overrides: {adv superl: ""}
 aegre:
   adv: aegrē, aegrius, aegerrimē
   de: mit Mühe, kaum, ungern | nur mit Mühe, mühsam, schwer, schwerlich, widerwillig, mit Mühe und Not
@@ -68,13 +68,14 @@ flagrare:
   de: brennen, lodern, glühen | in Flammen stehen, entbrannt sein, flammen
   en: blaze, burn | be on fire, be ablaze, be in flames, flame, glow
 fumus:
-  noun: fūmus, fūmī m.
+  noun: fūmus, fūmī m.; singularOnly
   de: Rauch | Qualm, Dampf, Dunst
   en: smoke | fumes, steam
 siccus:
   adj: siccus, sicca, siccum
   de: trocken | ausgetrocknet, dürr
   en: dry | dried up, parched, arid
+  overrides: {adv comp: "", adv superl: ""}
 oceanus:
   noun: ōceanus, ōceanī m.; singularOnly
   de: Ozean, Weltmeer | Meer
@@ -97,7 +98,7 @@ continuo:
   de: sofort, gleich darauf | sogleich, gleich, unverzüglich, auf der Stelle, unmittelbar danach
   en: immediately, at once | straight away, straightaway, right away, instantly, directly, forthwith
 detrahere:
-  verb: dētrahere, dētrahō, dētrāxī, dētractum
+  verb: dētrahere, dētrahō, dētrāxī, dētractum; thirdPersonPassive
   de: herabziehen, wegnehmen, entreißen | herunterziehen, abziehen, wegziehen, entziehen, herunterreißen, abreißen, abnehmen, hinabziehen
   en: pull down, pull off, take away | drag down, drag off, drag away, draw off, remove, take off, withdraw
 astrum:
@@ -106,11 +107,11 @@ astrum:
   en: star, heavenly body | constellation
 
 recuperare:
-  verb: recuperāre, recuperō, recuperāvī, recuperātum
+  verb: recuperāre, recuperō, recuperāvī, recuperātum; thirdPersonPassive
   de: wiedererlangen, zurückgewinnen | wiedergewinnen, zurückbekommen, wiederbekommen, zurückerobern, zurückerhalten, zurückerlangen
   en: recover, regain | get back, win back, recapture, take back, retrieve
 disponere:
-  verb: dispōnere, dispōnō, disposuī, dispositum
+  verb: dispōnere, dispōnō, disposuī, dispositum; thirdPersonPassive
   de: verteilen, aufstellen, ordnen | anordnen, einteilen, einrichten, postieren
   en: station, arrange, distribute | post, set out, place, position, set in order, put in order, lay out
 humanitas:

@@ -39,7 +39,7 @@ hilaris:
   adj: hilaris, hilare
   de: fröhlich, heiter | vergnügt, lustig, froh, gut gelaunt, munter
   en: cheerful, merry | happy, jolly, joyful, glad, lively, light-hearted
-  overrides: {adv: "hilarē, hilariter"}
+  overrides: {adv: "hilarē, hilariter", adv superl: ""}
 
 culina:
   noun: culīna, culīnae f.
@@ -96,12 +96,13 @@ innocens:
   adj: innocēns, innocentis
   de: unschuldig, rechtschaffen | schuldlos, harmlos, unschädlich, unbescholten, anständig
   en: innocent, blameless | harmless, guiltless, not guilty, upright
+  overrides: {adv superl: ""}
 iure:
   adv: iūre
   de: mit Recht, zu Recht | rechtmäßig, berechtigterweise, mit gutem Grund
   en: rightly, with good reason | justly, by right, rightfully, lawfully, justifiably, deservedly
 attinere:
-  verb: attinēre/adtinēre, attineō/adtineō, attinuī/adtinuī, attentum/adtentum; noPassive noImperative
+  verb: attinēre/adtinēre, attineō/adtineō, attinuī/adtinuī, attentum/adtentum; noPassive thirdPersonOnly
   de: betreffen, angehen (mit ad) | sich beziehen (auf), gehören zu, sich erstrecken, festhalten, zurückhalten
   en: concern, relate to (with ad) | pertain (to), belong (to), matter, have to do with, hold back, detain
 

@@ -39,6 +39,7 @@ infirmus:
   adj: īnfirmus, īnfirma, īnfirmum
   de: schwach, krank | kraftlos, gebrechlich, kränklich, schwächlich
   en: weak, feeble | ill, sick, infirm, frail, sickly, unwell
+  overrides: {adv superl: ""}
 
 pestis:
   noun: pestis, pestis f.
@@ -84,7 +85,7 @@ impune:
   en: without punishment, with impunity | unpunished, without being punished, safely, scot-free
 
 effundere:
-  verb: effundere, effundō, effūdī, effūsum
+  verb: effundere, effundō, effūdī, effūsum; thirdPersonPassive
   de: ausgießen, vergießen, verschwenden | ausschütten, verschütten, vergeuden, ausleeren, weggießen
   en: pour out, spill, squander | pour away, pour forth, pour, shed, waste
 piscis:

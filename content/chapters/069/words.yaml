@@ -18,9 +18,10 @@ vastus:
   adj: vastus, vasta, vastum
   de: riesig, weit, öde | wüst, leer, ungeheuer, unermesslich, gewaltig, verwüstet, ungeheuer groß
   en: vast, huge, desolate | enormous, immense, empty, waste, deserted
+  overrides: {adv superl: ""}
 
 praecipere:
-  verb: praecipere, praecipiō, praecēpī, praeceptum + dat/acc
+  verb: praecipere, praecipiō, praecēpī, praeceptum + dat/acc; thirdPersonPassive
   de: vorschreiben, befehlen, lehren | anordnen, anweisen, auftragen, unterrichten, belehren, vorwegnehmen
   en: instruct, order, teach | command, direct, tell, advise, prescribe, anticipate, take in advance
 neve:
@@ -62,7 +63,7 @@ dirus:
   en: dreadful, ominous | terrible, dire, awful, frightful, horrible, fearful, grim
 
 providere:
-  verb: prōvidēre, prōvideō, prōvīdī, prōvīsum + dat/acc
+  verb: prōvidēre, prōvideō, prōvīdī, prōvīsum + dat/acc; thirdPersonPassive
   de: (dafür) sorgen, sorgen für (mit Dat.), vorhersehen (mit Akk.) | vorsorgen, voraussehen, Vorsorge treffen, sich kümmern (um), besorgen
   en: take care, provide for (with dat.), foresee (with acc.) | see to it, see to, provide, make sure, take precautions, look after, take care of
 naufragium:
@@ -83,11 +84,11 @@ idcirco:
   en: for that reason, therefore | for this reason, that is why, so, on that account, because of this, consequently
 
 impetrare:
-  verb: impetrāre, impetrō, impetrāvī, impetrātum
+  verb: impetrāre, impetrō, impetrāvī, impetrātum; thirdPersonPassive
   de: (durch Bitten) erreichen, durchsetzen | erlangen, erwirken, bekommen, erhalten
   en: obtain (by asking), prevail on | get, achieve, gain, obtain by request, secure, procure, prevail upon
 mandare:
-  verb: mandāre, mandō, mandāvī, mandātum
+  verb: mandāre, mandō, mandāvī, mandātum; thirdPersonPassive
   de: auftragen, anvertrauen, übergeben | beauftragen, einen Auftrag geben, befehlen, überlassen, übertragen
   en: instruct, entrust, hand over | order, command, commission, commit, charge
 impellere:
@@ -104,7 +105,7 @@ propterea:
   en: for that reason, therefore | for this reason, that is why, so, on that account, because of this, because of that, consequently
 
 invadere:
-  verb: invādere, invādō, invāsī, invāsum
+  verb: invādere, invādō, invāsī, invāsum; thirdPersonPassive
   de: eindringen, angreifen, befallen | einfallen, überfallen, losgehen (auf), einmarschieren, herfallen (über)
   en: invade, attack, seize | enter, assault, rush into, fall upon, break into
 pulsare:

@@ -20,7 +20,7 @@ offendere:
   en: offend, knock against, come upon | displease, annoy, upset, insult, strike (against), hit, bump into, stumble, meet, find
 
 evenire:
-  verb: ēvenīre, ēveniō, ēvēnī, ēventum; intransitive noImperative noPassive
+  verb: ēvenīre, ēveniō, ēvēnī, ēventum; intransitive thirdPersonOnly noPassive
   de: geschehen, sich ereignen, (gut oder schlecht) ausgehen | passieren, vorkommen, eintreten, eintreffen, herauskommen, ablaufen
   en: happen, turn out | occur, come about, result, take place, come to pass, come out
 eiusmodi:
@@ -62,7 +62,7 @@ concurrere:
   en: run together, clash | rush together, flock together, come running, gather, assemble, charge, collide, meet
 
 lugere:
-  verb: lūgēre, lūgeō, lūxī, lūctum
+  verb: lūgēre, lūgeō, lūxī, lūctum; thirdPersonPassive
   de: betrauern, trauern (um) | beklagen, beweinen, klagen
   en: mourn, grieve (for) | mourn for, lament, be in mourning, bewail
 funus:
@@ -83,7 +83,7 @@ usque:
   en: all the way, right up (to), continuously | up to, as far as, until, right until, constantly, continually, all the time
 
 contingere:
-  verb: contingere, contingō, contigī, contāctum
+  verb: contingere, contingō, contigī, contāctum; thirdPersonPassive
   de: gelingen, zuteilwerden, berühren | glücken, zuteil werden, erreichen, anrühren, zustoßen, geschehen, angrenzen
   en: be granted (to), happen, touch | befall, happen to, fall to, fall to one's lot, reach, border on, come about
 maerere:

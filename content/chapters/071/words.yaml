@@ -27,6 +27,7 @@ sordidus:
   adj: sordidus, sordida, sordidum
   de: schmutzig, gemein | dreckig, unsauber, niedrig, schäbig, niederträchtig, geizig, ärmlich
   en: dirty, mean | filthy, squalid, sordid, shabby, unclean, base, grubby
+  overrides: {adv superl: ""}
 nudus:
   adj: nūdus, nūda, nūdum; noComparison
   de: nackt, bloß | unbekleidet, entblößt, unbedeckt, ungeschützt, kahl
@@ -41,10 +42,9 @@ vadum:
   en: ford, shallows | shallow, shallow water, shoal, shallow place
 
 exclamare:
-  verb: exclāmāre, exclāmō, exclāmāvī, exclāmātum
+  verb: exclāmāre, exclāmō, exclāmāvī, exclāmātum; thirdPersonPassive
   de: ausrufen, aufschreien | rufen, schreien, laut rufen, laut schreien
   en: exclaim, cry out | shout, shout out, call out, yell
-  overrides: {1 pass: "", 2 pass: ""}
 terror:
   noun: terror, terrōris m.
   de: Schrecken | Schreck, Entsetzen, Angst, Furcht, Panik
@@ -92,7 +92,7 @@ dens:
   de: Zahn | Stoßzahn, Zacke, Zinke
   en: tooth | fang, tusk, prong
 serere:
-  verb: serere, serō, sēvī, satum
+  verb: serere, serō, sēvī, satum; thirdPersonPassive
   de: säen, pflanzen | aussäen, anpflanzen, einpflanzen, besäen, hervorbringen
   en: sow, plant | beget, produce
 pellis:
@@ -100,7 +100,7 @@ pellis:
   de: Fell, Haut | Pelz, Vlies, Tierhaut, Leder
   en: skin, hide, fleece | pelt, fur, animal skin, leather
 circumire:
-  verb: circumīre/circuīre, circumeō/circueō, circumiī/circuiī, circumitum/circuitum
+  verb: circumīre/circuīre, circumeō/circueō, circumiī/circuiī, circumitum/circuitum; thirdPersonPassive
   de: herumgehen (um), umgehen, umzingeln | umrunden, umringen, umgeben, umhergehen, einschließen, umkreisen, gehen um
   en: go round, surround | go around, walk round, walk around, encircle, circle, enclose
 

@@ -74,13 +74,14 @@ angulus:
   de: Ecke, Winkel | Eck
   en: corner, angle | nook
 fodere:
-  verb: fodere, fodiō, fōdī, fossum
+  verb: fodere, fodiō, fōdī, fossum; thirdPersonPassive
   de: graben, stechen | ausgraben, umgraben, aufgraben, ausheben, durchbohren, buddeln
   en: dig, stab | dig up, dig out, pierce, prick, prod
 inanis:
   adj: inānis, ināne
   de: leer, nichtig, vergeblich | hohl, wertlos, eitel, grundlos, unbegründet, sinnlos, unnütz
   en: empty, vain, pointless | hollow, void, idle, useless, worthless, groundless, futile
+  overrides: {adv superl: ""}
 
 dubius:
   adj: dubius, dubia, dubium
@@ -104,15 +105,15 @@ militia:
   en: military service, warfare | service, army service, soldiering, war, campaign
 
 aerarium:
-  noun: aerārium, aerāriī n.
+  noun: aerārium, aerāriī n.; singularOnly
   de: Staatskasse, Schatzkammer | Staatsschatz, Kasse
   en: treasury | state treasury, public treasury, public funds, exchequer
 exhaurire:
-  verb: exhaurīre, exhauriō, exhausī, exhaustum
+  verb: exhaurīre, exhauriō, exhausī, exhaustum; thirdPersonPassive
   de: leeren, ausschöpfen, erschöpfen | ausleeren, entleeren, austrinken, aufbrauchen, leer machen
   en: drain, empty, exhaust | use up, drink up, draw out, empty out, drain off
 contrahere:
-  verb: contrahere, contrahō, contrāxī, contractum
+  verb: contrahere, contrahō, contrāxī, contractum; thirdPersonPassive
   de: zusammenziehen, versammeln, (ein Geschäft) abschließen | sammeln, zusammenbringen, vereinigen, verkürzen, sich zuziehen
   en: draw together, assemble, contract | gather, collect, bring together, pull together, concentrate, shorten, incur
 redigere:

@@ -15,10 +15,9 @@ lana:
   de: Wolle
   en: wool
 texere:
-  verb: texere, texō, texuī, textum
+  verb: texere, texō, texuī, textum; thirdPersonPassive
   de: weben, flechten | wirken, zusammenfügen
   en: weave, plait | braid, intertwine, construct
-  overrides: {1 pass: "", 2 pass: ""}
 
 mirari:
   verb: mīrārī, mīror, mīrātus sum
@@ -61,6 +60,7 @@ candidus:
   adj: candidus, candida, candidum
   de: (strahlend) weiß, glänzend | schneeweiß, strahlend, hell, glänzend weiß, aufrichtig, rein
   en: (shining) white, bright | gleaming, shining, gleaming white, snow-white, radiant, fair, candid, pure
+  overrides: {adv comp: "", adv superl: ""}
 
 precari:
   verb: precārī, precor, precātus sum

@@ -75,7 +75,7 @@ queri:
   de: sich beklagen (über), klagen | sich beschweren (über), jammern, bejammern
   en: complain (about), lament | complain of, grumble, moan, protest, bewail
 gremium:
-  noun: gremium, gremiī n.
+  noun: gremium, gremiī n.; singularOnly
   de: Schoß
   en: lap | bosom
 castus:

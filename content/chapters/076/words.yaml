@@ -6,7 +6,6 @@ reverti:
   verb: revertī, revertor, revertī, reversum; intransitive
   de: zurückkehren | zurückkommen, umkehren, zurückgehen, heimkehren, wiederkommen
   en: return, come back | go back, turn back
-  overrides: {perf ind pass: "", perf subj pass: "", perf inf pass: "", plup pass: "", futp pass: ""}
 colloqui:
   verb: colloquī/conloquī, colloquor/conloquor, collocūtus sum/conlocūtus sum; intransitive
   de: sich unterhalten, sich besprechen, verhandeln | sprechen (mit), reden (mit), miteinander sprechen, miteinander reden, sich unterreden

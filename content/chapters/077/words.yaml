@@ -121,6 +121,6 @@ fenestra:
   de: Fenster | Fensteröffnung, Luke
   en: window | opening
 sal:
-  noun: sāl, salis m.
+  noun: sāl, salis m.; singularOnly
   de: Salz, Witz | Humor
   en: salt, wit | humour, humor

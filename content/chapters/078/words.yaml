@@ -46,7 +46,7 @@ aliquot:
   de: einige, ein paar | etliche, mehrere, manche
   en: several, a few | some, a number of
 visere:
-  verb: vīsere, vīsō, vīsī
+  verb: vīsere, vīsō, vīsī; thirdPersonPassive
   de: besuchen, besichtigen | aufsuchen, ansehen, anschauen, nachsehen, betrachten
   en: visit, go to see | go and see, look at, view, inspect, call on, come to see
 obviam:

@@ -89,12 +89,11 @@ quivis:
   de: jeder (beliebige) | jede beliebige, jedes beliebige, ein beliebiger, beliebiger, irgendeiner, jedermann, wer du willst
   en: anyone (you like), any (you like) | anybody, anything, anyone at all, any at all, anyone you please, whoever you like, whatever you like
 recitare:
-  verb: recitāre, recitō, recitāvī, recitātum
+  verb: recitāre, recitō, recitāvī, recitātum; thirdPersonPassive
   de: vorlesen, vortragen | verlesen, rezitieren, aufsagen, laut lesen
   en: read aloud, recite | read out, read out loud, read
-  overrides: {1 pass: "", 2 pass: ""}
 advertere:
-  verb: advertere, advertō, advertī, adversum
+  verb: advertere, advertō, advertī, adversum; thirdPersonPassive
   de: hinwenden, richten (auf), (mit animum) aufmerken | zuwenden, hinlenken, lenken, wenden, bemerken, achtgeben, aufpassen, wahrnehmen
   en: turn towards, direct, (with animum) pay attention | turn to, turn toward, turn, steer, notice, attend, observe
 labi:

@@ -1,8 +1,7 @@
 spondere:
-  verb: spondēre, spondeō, spopondī, spōnsum
+  verb: spondēre, spondeō, spopondī, spōnsum; thirdPersonPassive
   de: (feierlich) versprechen, geloben, sich verbürgen | zusagen, zusichern, bürgen, garantieren, verloben, sich verpflichten
   en: promise (solemnly), pledge, guarantee | solemnly promise, vow, give one's word, vouch (for), betroth, undertake
-  overrides: {1 pass: "", 2 pass: ""}
 violare:
   verb: violāre, violō, violāvī, violātum
   de: verletzen, entweihen | brechen, misshandeln, schänden, entehren, verstoßen gegen, kränken, beschädigen
@@ -21,14 +20,13 @@ brevi:
   en: soon, in a short time | shortly, before long, briefly, in a little while, in a few words
 
 commutare:
-  verb: commūtāre, commūtō, commūtāvī, commūtātum
+  verb: commūtāre, commūtō, commūtāvī, commūtātum; thirdPersonPassive
   de: austauschen, verändern | tauschen, vertauschen, eintauschen, umtauschen, ändern, wechseln, verwandeln, umwandeln
   en: exchange, change | swap, alter, trade, barter, interchange, transform, change completely
 dissuadere:
-  verb: dissuādēre, dissuādeō, dissuāsī, dissuāsum
+  verb: dissuādēre, dissuādeō, dissuāsī, dissuāsum; thirdPersonPassive
   de: abraten (von) | widerraten, sich aussprechen gegen, sprechen gegen, ausreden
   en: advise against | dissuade, speak against, argue against, oppose, discourage
-  overrides: {1 pass: "", 2 pass: ""}
 posthac:
   adv: posthāc
   de: von nun an, künftig | in Zukunft, von jetzt an, ab jetzt, zukünftig, fortan, später, danach, nachher

@@ -11,10 +11,9 @@ studiosus:
   de: eifrig (bemüht um), interessiert (an) | bemüht (um), eifrig bemüht, bedacht (auf), begierig, fleißig, wissbegierig, lernbegierig, bestrebt, zugetan
   en: eager (for), keen (on) | devoted (to), fond (of), enthusiastic, studious, zealous, interested (in), diligent
 pronuntiare:
-  verb: prōnūntiāre, prōnūntiō, prōnūntiāvī, prōnūntiātum
+  verb: prōnūntiāre, prōnūntiō, prōnūntiāvī, prōnūntiātum; thirdPersonPassive
   de: vortragen, verkünden | bekannt geben, bekannt machen, ausrufen, aussprechen, aufsagen, ankündigen, verkündigen, rezitieren
   en: recite, proclaim | announce, declare, deliver, pronounce, declaim, make known
-  overrides: {1 pass: "", 2 pass: ""}
 meditari:
   verb: meditārī, meditor, meditātus sum
   de: nachdenken (über), einüben | überlegen, überdenken, bedenken, nachsinnen, sinnen (auf), sich vorbereiten (auf), üben, planen, einstudieren
@@ -53,7 +52,6 @@ assiduus:
   adj: assiduus, assidua, assiduum
   de: ständig, unermüdlich, fleißig | beständig, beharrlich, unablässig, dauernd, andauernd, ununterbrochen, ausdauernd, stetig, anhaltend
   en: constant, tireless, hard-working | continual, continuous, persistent, unremitting, incessant, assiduous, diligent, regular
-  overrides: {comp: "", superl: ""}
 contio:
   noun: cōntiō, cōntiōnis f.
   de: Volksversammlung, Rede (vor einer Versammlung) | Versammlung, Heeresversammlung, Ansprache
@@ -89,10 +87,9 @@ comoedia:
   de: Komödie | Lustspiel
   en: comedy | comic play
 peragere:
-  verb: peragere, peragō, perēgī, perāctum
+  verb: peragere, peragō, perēgī, perāctum; thirdPersonPassive
   de: vollenden, durchführen | zu Ende führen, zu Ende bringen, beenden, ausführen, erledigen, vollbringen, verbringen, abschließen
   en: complete, carry through | finish, accomplish, carry out, perform, go through, execute
-  overrides: {1 pass: "", 2 pass: ""}
 industria:
   noun: industria, industriae f.; singularOnly
   de: Fleiß, Einsatz | Eifer, Betriebsamkeit, Tatkraft, Tätigkeit, Emsigkeit, Anstrengung, Arbeitseifer
@@ -124,6 +121,6 @@ ebrius:
   de: betrunken | berauscht, trunken, angetrunken
   en: drunk | drunken, intoxicated, inebriated, tipsy
 impendere:
-  verb: impendēre, impendeō + dat
+  verb: impendēre, impendeō + dat; thirdPersonOnly
   de: drohen, bevorstehen, hängen (über) | schweben (über), überhängen, bedrohen, hereinhängen, überragen, ragen über
   en: threaten (with dat.), be imminent, hang over (with dat.) | overhang, loom (over), impend, menace, be at hand

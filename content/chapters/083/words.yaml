@@ -7,10 +7,9 @@ reficere:
   de: ausbessern, wiederherstellen, (wieder) stärken | reparieren, erneuern, wieder aufbauen, wiederaufbauen, instand setzen, erfrischen, kräftigen
   en: repair, restore, refresh | rebuild, mend, renew, remake, revive, fix
 construere:
-  verb: cōnstruere, cōnstruō, cōnstrūxī, cōnstrūctum
+  verb: cōnstruere, cōnstruō, cōnstrūxī, cōnstrūctum; thirdPersonPassive
   de: bauen, errichten, aufschichten | erbauen, aufbauen, aufhäufen, anhäufen, zusammenfügen, konstruieren, auftürmen
   en: build, construct, pile up | erect, heap up, put together, put up
-  overrides: {1 pass: "", 2 pass: ""}
 censor:
   noun: cēnsor, cēnsōris m.
   de: Zensor (Beamter für Bürgerlisten, Sitten und Bauaufträge) | Censor, Sittenrichter, Kritiker
@@ -29,7 +28,7 @@ fluere:
   de: fließen, strömen | rinnen, triefen, dahinfließen, zerfließen
   en: flow, stream | run, pour, drip
 haurire:
-  verb: haurīre, hauriō, hausī, haustum
+  verb: haurīre, hauriō, hausī, haustum; thirdPersonPassive
   de: schöpfen, austrinken, verschlingen | ausschöpfen, herausschöpfen, leeren, trinken, einsaugen, aufnehmen, verschlucken
   en: draw (water), drain, swallow | scoop up, draw up, draw out, drink, drink up, drink in, swallow up, devour, scoop
 perducere:
@@ -42,7 +41,7 @@ secundum:
   en: along, according to, (just) after | alongside, in accordance with, following, next to, beside, by
 
 distribuere:
-  verb: distribuere, distribuō, distribuī, distribūtum
+  verb: distribuere, distribuō, distribuī, distribūtum; thirdPersonPassive
   de: verteilen, einteilen | austeilen, aufteilen, zuteilen
   en: distribute, divide (up) | share out, hand out, allot, assign, give out, share
 balneum:
@@ -63,10 +62,9 @@ sumptus:
   en: expense, cost | expenses, costs, expenditure, outlay, spending
 
 administrare:
-  verb: administrāre, administrō, administrāvī, administrātum
+  verb: administrāre, administrō, administrāvī, administrātum; thirdPersonPassive
   de: verwalten, leiten | lenken, führen, besorgen, ausführen, regieren, durchführen, verrichten
   en: govern, manage | administer, run, direct, conduct, look after, carry out, attend to
-  overrides: {1 pass: "", 2 pass: ""}
 utilitas:
   noun: ūtilitās, ūtilitātis f.
   de: Nutzen, Vorteil | Nützlichkeit, Brauchbarkeit, Wohl, Interesse, Tauglichkeit

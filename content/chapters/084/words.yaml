@@ -1,12 +1,11 @@
 evertere:
-  verb: ēvertere, ēvertō, ēvertī, ēversum
+  verb: ēvertere, ēvertō, ēvertī, ēversum; thirdPersonPassive
   de: zerstören, umstürzen | umwerfen, umstoßen, vernichten, stürzen, umkippen, zugrunde richten, niederreißen, umkehren
   en: destroy, overturn | overthrow, ruin, upset, knock over, demolish, turn upside down, topple
 deliberare:
-  verb: dēlīberāre, dēlīberō, dēlīberāvī, dēlīberātum
+  verb: dēlīberāre, dēlīberō, dēlīberāvī, dēlīberātum; thirdPersonPassive
   de: überlegen, beraten | erwägen, abwägen, nachdenken, bedenken, beratschlagen, sich beraten
   en: deliberate, consider | think over, weigh up, think about, ponder, consult, debate, discuss, think, consider carefully
-  overrides: {1 pass: "", 2 pass: ""}
 curia:
   noun: cūria, cūriae f.
   de: Kurie, Senatsgebäude | Rathaus, Curia, Senat, Senatsversammlung
@@ -64,7 +63,7 @@ necessitas:
   en: necessity, need | compulsion, inevitability, emergency, constraint, difficulty
 
 expetere:
-  verb: expetere, expetō, expetīvī, expetītum
+  verb: expetere, expetō, expetīvī, expetītum; thirdPersonPassive
   de: erstreben, verlangen | anstreben, streben (nach), begehren, fordern, wünschen, trachten (nach), suchen
   en: seek, strive for | desire, aim at, demand, seek after, seek out, long for, aspire to, ask for, covet
 luxuria:
@@ -97,7 +96,7 @@ gravitas:
   de: Würde, Ernst, Schwere | Gewicht, Bedeutung, Ernsthaftigkeit, Erhabenheit, Nachdruck, Wichtigkeit
   en: dignity, seriousness, weight | gravity, heaviness, importance, authority, severity, solemnity
 quaestura:
-  noun: quaestūra, quaestūrae f.
+  noun: quaestūra, quaestūrae f.; singularOnly
   de: Quästur (Amt des Finanzbeamten) | Amt des Quästors, Quästorenamt
   en: quaestorship (office of treasurer) | office of quaestor, questorship
 aequalis:

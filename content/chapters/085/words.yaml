@@ -63,7 +63,7 @@ caelestis:
   en: heavenly, divine | celestial, of heaven, of the sky, from heaven, god
 
 dedicare:
-  verb: dēdicāre, dēdicō, dēdicāvī, dēdicātum
+  verb: dēdicāre, dēdicō, dēdicāvī, dēdicātum; thirdPersonPassive
   de: weihen, widmen | einweihen, zueignen
   en: dedicate, consecrate | devote, inaugurate
 cultus:
@@ -96,10 +96,9 @@ caper:
   de: Ziegenbock | Bock, Geißbock
   en: (billy) goat | he-goat, male goat, billy-goat
 libare:
-  verb: lībāre, lībō, lībāvī, lībātum
+  verb: lībāre, lībō, lībāvī, lībātum; thirdPersonPassive
   de: (als Trankopfer) ausgießen, opfern, kosten (von) | spenden, ein Trankopfer darbringen, darbringen, weihen, nippen, probieren, leicht berühren
   en: pour (as an offering), offer, sip | pour out, pour a libation, make a libation, taste, sacrifice, touch lightly
-  overrides: {1 pass: "", 2 pass: ""}
 iuxta:
   prep: iuxtā + acc
   de: (dicht) neben, nahe bei, (als Adverb) daneben | bei, dicht bei, nahe, nahe an, in der Nähe, nebenan, ebenso, gleichermaßen
@@ -117,6 +116,7 @@ fallax:
   adj: fallāx, fallācis
   de: trügerisch, betrügerisch | täuschend, falsch, hinterlistig, irreführend, verlogen, heimtückisch
   en: deceptive, deceitful | treacherous, false, misleading, fallacious, deceiving, lying
+  overrides: {adv superl: ""}
 octingenti:
   num: octingentī, octingentae, octingenta
   de: achthundert | 800

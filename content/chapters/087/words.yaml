@@ -35,6 +35,7 @@ ignavus:
   adj: ignāvus, ignāva, ignāvum
   de: feige, träge | feig, faul, untätig, kraftlos, mutlos, Feigling, lässig
   en: cowardly, lazy | idle, sluggish, faint-hearted, spiritless, coward, inactive
+  overrides: {adv superl: ""}
 abstinere:
   verb: abstinēre, abstineō, abstinuī, abstentum + abl
   de: sich enthalten, verzichten (auf), fernhalten | sich fernhalten (von), abhalten, zurückhalten, sich zurückhalten, meiden, unterlassen
@@ -78,10 +79,9 @@ cognomen:
   de: Beiname | Zuname, Spitzname, Familienname, Name, Nachname, Cognomen
   en: surname, nickname | cognomen, additional name, third name, family name, name, epithet
 communicare:
-  verb: commūnicāre, commūnicō, commūnicāvī, commūnicātum
+  verb: commūnicāre, commūnicō, commūnicāvī, commūnicātum; thirdPersonPassive
   de: (mit jemandem) teilen, mitteilen | gemeinsam machen, besprechen, teilhaben lassen, sich beraten, vereinigen, sich verständigen, teilen mit
   en: share (with), communicate | impart, discuss, make common, consult, inform, tell
-  overrides: {1 pass: "", 2 pass: ""}
 
 lictor:
   noun: līctor, līctōris m.

@@ -61,6 +61,7 @@ ingratus:
   adj: ingrātus, ingrāta, ingrātum
   de: undankbar, unangenehm | unwillkommen, unerfreulich, unbeliebt, unerwünscht
   en: ungrateful, unwelcome | unpleasant, thankless, unthankful, disagreeable, displeasing
+  overrides: {adv comp: "", adv superl: ""}
 
 tristitia:
   noun: trīstitia, trīstitiae f.; singularOnly

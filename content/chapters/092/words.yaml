@@ -23,6 +23,7 @@ pudet:
   verb: pudēre, pudet, puduit
   de: beschämen, (es) beschämt, (jemand) schämt sich | sich schämen, es beschämt mich, ich schäme mich, mit Scham erfüllen
   en: shame, (it) shames, (someone) is ashamed | be ashamed (of), make ashamed, it shames me, I am ashamed, feel shame, cause shame
+  overrides: {perf ind act 3 sg: "puduit, puditum est"}
 paenitet:
   verb: paenitēre, paenitet, paenituit
   de: reuen, (es) reut, (jemand) bereut | bereuen, es reut mich, ich bereue, leidtun, es tut leid, bedauern
@@ -39,6 +40,7 @@ imprudens:
   adj: imprūdēns, imprūdentis
   de: ahnungslos, unabsichtlich, unklug | nichts ahnend, nichtsahnend, unwissend, unwissentlich, unvorsichtig, unüberlegt, unkundig, versehentlich
   en: unaware, unintentional, unwise | unsuspecting, unknowing, unwitting, ignorant, imprudent, careless, foolish, rash, off guard
+  overrides: {adv superl: ""}
 
 decet:
   verb: decēre, decet, decuit
@@ -49,6 +51,7 @@ libet:
   verb: libēre, libet, libuit + dat
   de: belieben, (es) beliebt, (jemand) hat Lust | gefallen, es gefällt, Lust haben, ich habe Lust, mögen, man mag
   en: please, (it) pleases, (someone) feels like | be pleasing, it is pleasing, it is agreeable, feel like, like, I like, want
+  overrides: {perf ind act 3 sg: "libuit, libitum est"}
 quaeso:
   verb: quaesō
   de: bitte, ich bitte | bitten, ich bitte dich, ich bitte euch, bitte sehr
@@ -72,11 +75,11 @@ piget:
   de: verdrießen, (es) verdrießt, (jemand) ärgert sich | ärgern, es ärgert, sich ärgern (über), ich ärgere mich, widerstreben, es widerstrebt, keine Lust haben
   en: annoy, (it) annoys, (someone) is annoyed | irk, it irks, be annoyed (at), I am annoyed, vex, it vexes, displease, it displeases, disgust, it disgusts, be reluctant
 commemorare:
-  verb: commemorāre, commemorō, commemorāvī, commemorātum
+  verb: commemorāre, commemorō, commemorāvī, commemorātum; thirdPersonPassive
   de: erwähnen, in Erinnerung rufen | erinnern (an), anführen, berichten, erzählen, nennen, sich erinnern, in Erinnerung bringen
   en: mention, recall | call to mind, remind (of), relate, recount, speak of, remember, commemorate
 mentio:
-  noun: mentiō, mentiōnis f.
+  noun: mentiō, mentiōnis f.; singularOnly
   de: Erwähnung | Nennung, Erinnerung, Anregung, Hinweis
   en: mention | reference, mentioning, naming, allusion
 porro:
@@ -101,7 +104,7 @@ cervix:
   de: Nacken (oft im Plural), Hals | Genick
   en: neck (often plural) | nape, nape of the neck, back of the neck
 aspectus:
-  noun: aspectus/adspectus, aspectūs/adspectūs m.
+  noun: aspectus/adspectus, aspectūs/adspectūs m.; singularOnly
   de: Anblick, Blick, Aussehen | Sicht, Ansicht, Erscheinung, Hinsehen, Gesichtskreis
   en: sight, look, appearance | view, glance, gaze, aspect, seeing, vision
 
@@ -114,7 +117,7 @@ evocare:
   de: herausrufen, vorladen | hinausrufen, hervorrufen, herbeirufen, aufrufen, rufen, einberufen, aufbieten, herauslocken
   en: call out, summon | call outside, call forth, call up, call, evoke, draw out, send for
 recognoscere:
-  verb: recognōscere, recognōscō, recognōvī, recognitum
+  verb: recognōscere, recognōscō, recognōvī, recognitum; thirdPersonPassive
   de: wiedererkennen, überprüfen | wieder erkennen, erkennen, sich erinnern (an), prüfen, durchsehen, mustern, durchgehen
   en: recognise, review | recognize, know again, recall, recollect, examine, inspect, check, go over, identify
 cogitatio:

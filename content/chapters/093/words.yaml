@@ -79,7 +79,7 @@ locuples:
   en: wealthy, rich | well-off, well-to-do, affluent, opulent, prosperous, reliable, trustworthy
   overrides: {abl sg: "locuplētī, locuplēte", gen pl: "locuplētium, locuplētum"}
 surripere:
-  verb: surripere/subripere, surripiō/subripiō, surripuī/subripuī, surreptum/subreptum
+  verb: surripere/subripere, surripiō/subripiō, surripuī/subripuī, surreptum/subreptum; thirdPersonPassive
   de: heimlich wegnehmen, stehlen | entwenden, wegnehmen, stibitzen, klauen, heimlich entwenden, wegschnappen
   en: take secretly, steal | pilfer, filch, pinch, snatch, snatch away, take away secretly, take away
 
@@ -100,7 +100,7 @@ deridere:
   de: auslachen, verspotten | verlachen, verhöhnen, spotten (über), sich lustig machen (über), lachen über
   en: laugh at, mock | make fun of, ridicule, deride, jeer at, scoff at
 reponere:
-  verb: repōnere, repōnō, reposuī, repositum
+  verb: repōnere, repōnō, reposuī, repositum; thirdPersonPassive
   de: zurücklegen, zurückstellen, aufbewahren | wieder hinlegen, wieder hinstellen, weglegen, ablegen, beiseitelegen, ersetzen, wiederherstellen, niederlegen
   en: put back, store away | replace, put away, store, lay aside, put aside, lay down, restore, keep, place back
 

@@ -3,7 +3,7 @@ concilium:
   de: Versammlung, Zusammenkunft | Rat, Ratsversammlung, Landtag, Treffen, Konzil
   en: council, meeting | assembly, gathering, conference
 renuntiare:
-  verb: renūntiāre, renūntiō, renūntiāvī, renūntiātum
+  verb: renūntiāre, renūntiō, renūntiāvī, renūntiātum; thirdPersonPassive
   de: berichten, (als gewählt) ausrufen, aufkündigen | melden, zurückmelden, Bericht erstatten, verkünden, bekannt geben, bekanntgeben, kündigen, absagen
   en: report (back), declare (elected), renounce | bring back word, announce, proclaim, call off, give up, break off
 interpres:
@@ -28,7 +28,7 @@ congredi:
   de: zusammentreffen, kämpfen | zusammenkommen, sich treffen, treffen, begegnen, zusammenstoßen, aneinandergeraten, sich messen, aufeinandertreffen
   en: meet, join battle | come together, fight, engage, clash, encounter, meet in battle, contend
 principatus:
-  noun: prīncipātus, prīncipātūs m.
+  noun: prīncipātus, prīncipātūs m.; singularOnly
   de: Vorherrschaft, führende Stellung | Führung, Vorrang, erste Stelle, Vorrangstellung, Herrschaft, Vormacht, Oberbefehl, Prinzipat, Kaiserherrschaft
   en: leadership, first place | supremacy, leading position, pre-eminence, dominance, rule, command, principate, primacy
 improvisus:
@@ -46,40 +46,36 @@ vectigal:
   de: Steuer, Abgabe | Zoll, Steuern, Abgaben, Einnahme, Einkünfte, Einnahmen, Gebühr
   en: tax, revenue | toll, duty, taxes, income, tribute, levy
 pendere-pay:
-  verb: pendere, pendō, pependī, pēnsum
+  verb: pendere, pendō, pependī, pēnsum; thirdPersonPassive
   de: zahlen, abwiegen | bezahlen, entrichten, wiegen, abwägen, wägen, schätzen, beurteilen
   en: pay, weigh (out) | pay out, consider, value, judge, ponder
-  overrides: {1 pass: "", 2 pass: ""}
 possessio:
   noun: possessiō, possessiōnis f.
   de: Besitz, Besitzung | Eigentum, Grundbesitz, Besitztum, Grundstück, Gut, Besitznahme
   en: possession, property | estate, holding, occupation, ownership, possessions
 edicere:
-  verb: ēdīcere, ēdīcō, ēdīxī, ēdictum
+  verb: ēdīcere, ēdīcō, ēdīxī, ēdictum; thirdPersonPassive
   de: anordnen, bekannt machen | verordnen, verkünden, bekanntmachen, bekannt geben, bekanntgeben, befehlen, ansagen, festsetzen, verfügen
   en: decree, proclaim | order, announce, declare, make known, ordain, publish, give notice
-  overrides: {1 pass: "", 2 pass: ""}
 vagus:
   adj: vagus, vaga, vagum; noComparison
   de: umherziehend, unstet | umherschweifend, umherstreifend, umherirrend, wandernd, streunend, unbeständig, schwankend, unbestimmt, vage
   en: wandering, unsettled | roaming, roving, rambling, stray, nomadic, inconstant, fickle, vague
 
 denuntiare:
-  verb: dēnūntiāre, dēnūntiō, dēnūntiāvī, dēnūntiātum
+  verb: dēnūntiāre, dēnūntiō, dēnūntiāvī, dēnūntiātum; thirdPersonPassive
   de: ankündigen, androhen | drohen (mit), erklären, verkünden, anzeigen, mitteilen, befehlen, kundtun
   en: give notice (of), threaten | announce, declare, warn, give warning (of), proclaim, order
-  overrides: {1 pass: "", 2 pass: ""}
 indicere:
-  verb: indīcere, indīcō, indīxī, indictum
+  verb: indīcere, indīcō, indīxī, indictum; thirdPersonPassive
   de: (Krieg) erklären, ansagen, auferlegen | ankündigen, ansetzen, anberaumen, einberufen, verkünden, bekannt machen, ausrufen, anordnen
   en: declare (war), proclaim, impose | announce, appoint, call, convene, fix, order, declare publicly
-  overrides: {1 pass: "", 2 pass: ""}
 decertare:
   verb: dēcertāre, dēcertō, dēcertāvī, dēcertātum; intransitive
   de: (um die Entscheidung) kämpfen | bis zur Entscheidung kämpfen, ausfechten, auskämpfen, streiten, wetteifern, eine Entscheidungsschlacht schlagen
   en: fight it out, fight to the finish | fight, fight out, contend, struggle, compete, fight a decisive battle
 deditio:
-  noun: dēditiō, dēditiōnis f.
+  noun: dēditiō, dēditiōnis f.; singularOnly
   de: Kapitulation, Übergabe | Unterwerfung, Ergebung, Aufgabe, Auslieferung
   en: surrender | capitulation, submission, giving up
 funestus:
@@ -92,10 +88,9 @@ interdicere:
   de: untersagen, verbieten | verwehren, ausschließen (von), ein Verbot erlassen
   en: forbid, ban (from) | prohibit, bar (from), debar, exclude (from), banish
 enuntiare:
-  verb: ēnūntiāre, ēnūntiō, ēnūntiāvī, ēnūntiātum
+  verb: ēnūntiāre, ēnūntiō, ēnūntiāvī, ēnūntiātum; thirdPersonPassive
   de: verraten, aussprechen | ausplaudern, mitteilen, ausdrücken, aussagen, bekannt machen, preisgeben, enthüllen, verkünden
   en: reveal, express | disclose, divulge, give away, betray, tell, report, state, declare, make known, speak out
-  overrides: {1 pass: "", 2 pass: ""}
 socer:
   noun: socer, socerī m.
   de: Schwiegervater

@@ -6,6 +6,7 @@ incredibilis:
   adj: incrēdibilis, incrēdibile
   de: unglaublich | unglaubhaft, unglaubwürdig, unfassbar, außerordentlich
   en: incredible, unbelievable | beyond belief, extraordinary
+  overrides: {adv comp: ""}
 fas:
   noun: fās n.
   de: (göttliches) Recht, (mit est) es ist erlaubt | göttliches Gebot, erlaubt, das Erlaubte, heilige Pflicht
@@ -25,10 +26,9 @@ decemviri:
   en: decemvirs, board of ten | ten men, commission of ten, board of ten men, ten commissioners
   overrides: {gen pl: "decemvirōrum, decemvirum"}
 sancire:
-  verb: sancīre, sanciō, sānxī, sānctum
+  verb: sancīre, sanciō, sānxī, sānctum; thirdPersonPassive
   de: festsetzen, bestätigen, (bei Strafe) verbieten | festlegen, verordnen, bestimmen, heiligen, unverletzlich machen, bekräftigen, besiegeln, anerkennen
   en: lay down (by law), ratify, forbid (under penalty) | enact, establish, decree, ordain, confirm, make sacred, make inviolable, sanction, consecrate
-  overrides: {1 pass: "", 2 pass: ""}
 lis:
   noun: līs, lītis f.
   de: Streit, Prozess | Rechtsstreit, Streitigkeit, Zank, Streitsache, Streitfall, Gerichtsverfahren
@@ -55,10 +55,9 @@ testamentum:
   de: Testament, letzter Wille | Vermächtnis
   en: (last) will, testament | last will and testament
 commodare:
-  verb: commodāre, commodō, commodāvī, commodātum
+  verb: commodāre, commodō, commodāvī, commodātum; thirdPersonPassive
   de: leihen, gefällig sein | verleihen, ausleihen, borgen, zur Verfügung stellen, überlassen, gewähren, einen Gefallen tun
   en: lend, oblige | loan, provide, supply, grant, do a favour, do a favor, put at someone's disposal
-  overrides: {1 pass: "", 2 pass: ""}
 quapropter:
   adv: quāpropter
   de: deshalb (als Satzanschluss), weshalb | deswegen, daher, darum, weswegen, warum, aus diesem Grund
@@ -77,7 +76,7 @@ as:
   de: As (eine kleine Kupfermünze) | Ass, Kupfermünze, kleine Münze, Münze
   en: as (a small copper coin) | copper coin, small coin, coin, penny, copper
 dissolvere:
-  verb: dissolvere, dissolvō, dissolvī, dissolūtum
+  verb: dissolvere, dissolvō, dissolvī, dissolūtum; thirdPersonPassive
   de: auflösen, (Schulden) bezahlen | lösen, zerlegen, trennen, zerstören, aufheben, abschaffen, abzahlen, begleichen, widerlegen
   en: dissolve, break up, pay off | undo, loosen, take apart, melt, destroy, abolish, pay, discharge, refute
 ferreus:
@@ -120,7 +119,7 @@ terminus:
   de: Grenzstein, Grenze, Ende | Grenzzeichen, Grenzlinie, Ziel, Schluss, Schranke, Endpunkt
   en: boundary stone, boundary, end | limit, border, boundary mark, boundary marker, bound
 admovere:
-  verb: admovēre, admoveō, admōvī, admōtum
+  verb: admovēre, admoveō, admōvī, admōtum; thirdPersonPassive
   de: heranbringen, nähern | heranbewegen, heranführen, heranrücken, hinbewegen, heranschaffen, hinhalten, anlegen, anwenden, näher bringen
   en: move up (to), bring near | move towards, move to, bring up, bring to, bring close, move near, put to, apply
 cliens:

@@ -99,7 +99,7 @@ confertus:
   de: dicht gedrängt, vollgestopft | dichtgedrängt, dicht, gedrängt, zusammengedrängt, geschlossen, voll
   en: closely packed, crowded | packed, tightly packed, dense, in close order, crammed, thick, full
 sistere:
-  verb: sistere, sistō, stitī/stetī, statum
+  verb: sistere, sistō, stitī/stetī, statum; thirdPersonPassive
   de: anhalten, hinstellen, sich stellen | zum Stehen bringen, stellen, aufstellen, stoppen, aufhalten, hemmen, stehen bleiben
   en: stop, set up, stand | halt, bring to a halt, check, place, set, make stand, stand still
 

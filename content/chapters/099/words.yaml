@@ -11,7 +11,7 @@ celare:
   de: verbergen, verheimlichen | verstecken, verhehlen, verschweigen, geheim halten
   en: hide, conceal | keep secret, keep hidden, cover up, keep in the dark
 comperire:
-  verb: comperīre, comperiō, comperī, compertum
+  verb: comperīre, comperiō, comperī, compertum; thirdPersonPassive
   de: erfahren, in Erfahrung bringen | herausfinden, entdecken, ermitteln, feststellen, herausbekommen
   en: find out, learn | discover, ascertain, get to know
 aperte:
@@ -27,7 +27,7 @@ puerilis:
   adj: puerīlis, puerīle
   de: kindlich, kindisch | knabenhaft, jungenhaft, Kinder-, Knaben-
   en: childish, boyish | childlike, of a child, of a boy, youthful, puerile
-  overrides: {superl: ""}
+  overrides: {superl: "", adv comp: ""}
 conciliare:
   verb: conciliāre, conciliō, conciliāvī, conciliātum
   de: (für sich) gewinnen, vermitteln | geneigt machen, zum Freund machen, verschaffen, erwerben, verbinden, vereinigen, versöhnen
@@ -36,7 +36,6 @@ eximius:
   adj: eximius, eximia, eximium
   de: außerordentlich, hervorragend | außergewöhnlich, ausgezeichnet, herausragend, vortrefflich, ausnehmend, besonders
   en: exceptional, outstanding | extraordinary, excellent, remarkable, distinguished, special
-  overrides: {comp: "", superl: ""}
 fovere:
   verb: fovēre, foveō, fōvī, fōtum
   de: wärmen, hegen, begünstigen | warm halten, warmhalten, erwärmen, pflegen, fördern, unterstützen
@@ -47,10 +46,9 @@ saltus:
   de: Gebirgspass, Waldgebirge, Schlucht | Pass, Engpass, Bergwald, Wald, Waldtal, Waldschlucht, Weide, Sprung
   en: mountain pass, wooded hills, ravine | pass, defile, woodland, forest, glade, glen, pasture, leap, jump
 excogitare:
-  verb: excōgitāre, excōgitō, excōgitāvī, excōgitātum
+  verb: excōgitāre, excōgitō, excōgitāvī, excōgitātum; thirdPersonPassive
   de: (sich) ausdenken, ersinnen | erdenken, erfinden, aushecken, sich einfallen lassen
   en: think up, devise | invent, contrive, think out, think of, work out, come up with
-  overrides: {1 pass: "", 2 pass: ""}
 plaustrum:
   noun: plaustrum, plaustrī n.
   de: Wagen, Karren | Lastwagen, Frachtwagen, Fuhrwerk, Ochsenkarren, Lastkarren
@@ -91,7 +89,7 @@ perfugium:
   de: Zuflucht, Zufluchtsort | Unterschlupf, Asyl, Schutz, Zufluchtsstätte
   en: refuge, shelter | place of refuge, asylum, sanctuary, haven
 dissimulare:
-  verb: dissimulāre, dissimulō, dissimulāvī, dissimulātum
+  verb: dissimulāre, dissimulō, dissimulāvī, dissimulātum; thirdPersonPassive
   de: verheimlichen, sich nicht anmerken lassen | verbergen, verhehlen, sich verstellen, verleugnen, verschleiern, sich nichts anmerken lassen
   en: disguise, conceal | hide, keep secret, dissemble, pretend not, cover up, ignore
 simulatio:

@@ -19,7 +19,6 @@ perspicuus:
   adj: perspicuus, perspicua, perspicuum
   de: klar, deutlich, durchsichtig | offensichtlich, offenkundig, offenbar, einleuchtend, eindeutig
   en: clear, evident, transparent | obvious, plain, manifest
-  overrides: {comp: "", superl: ""}
 
 accusatio:
   noun: accūsātiō, accūsātiōnis f.
@@ -58,7 +57,6 @@ nefarius:
   adj: nefārius, nefāria, nefārium
   de: frevelhaft, verbrecherisch | gottlos, ruchlos, verrucht, abscheulich, schändlich, böse
   en: wicked, abominable | evil, criminal, impious, nefarious, heinous, vile
-  overrides: {comp: "", superl: ""}
 videlicet:
   adv: vidēlicet
   de: offenbar, natürlich (oft ironisch) | offensichtlich, selbstverständlich, freilich, nämlich, anscheinend
@@ -87,7 +85,7 @@ reservare:
   en: keep back, save | reserve, keep, save up, set aside, hold back, preserve, retain
 
 praetura:
-  noun: praetūra, praetūrae f.
+  noun: praetūra, praetūrae f.; singularOnly
   de: Prätur, Amt des Prätors | Prätorenamt, Statthalterschaft
   en: praetorship | office of praetor, pretorship, governorship
 virga:
@@ -103,7 +101,7 @@ impudentia:
   de: Unverschämtheit, Schamlosigkeit | Frechheit, Dreistigkeit
   en: impudence, shamelessness | cheek, insolence, effrontery, audacity
 extendere:
-  verb: extendere, extendō, extendī, extentum/extēnsum
+  verb: extendere, extendō, extendī, extentum/extēnsum; thirdPersonPassive
   de: ausstrecken, ausbreiten, ausdehnen | ausspannen, strecken, dehnen, verlängern, erweitern
   en: stretch out, spread, extend | stretch, spread out, hold out, prolong, enlarge
 

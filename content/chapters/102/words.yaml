@@ -32,7 +32,7 @@ charta:
   de: Papyrusblatt, Papier | Papyrus, Blatt, Blatt Papier, Schriftstück, Schrift
   en: (sheet of) papyrus, paper | sheet, page, sheet of paper, writing
 signare:
-  verb: signāre, signō, signāvī, signātum
+  verb: signāre, signō, signāvī, signātum; thirdPersonPassive
   de: versiegeln, kennzeichnen | siegeln, besiegeln, bezeichnen, markieren, prägen, unterzeichnen
   en: seal, mark | stamp, sign, indicate, mint
 hesternus:
@@ -41,7 +41,7 @@ hesternus:
   en: yesterday’s | of yesterday, from yesterday
 
 valetudo:
-  noun: valētūdō, valētūdinis f.
+  noun: valētūdō, valētūdinis f.; singularOnly
   de: Gesundheit, Gesundheitszustand, Krankheit | Befinden, Wohlbefinden, Verfassung
   en: health, state of health, illness | good health, ill health, bad health, sickness
 lectica:
@@ -83,7 +83,7 @@ gubernare:
   en: steer, govern | pilot, direct, guide, control, manage, rule
 
 caligo:
-  noun: cālīgō, cālīginis f.
+  noun: cālīgō, cālīginis f.; singularOnly
   de: Nebel, Finsternis | Dunst, Dunkel, Dunkelheit, Qualm, Rauch
   en: fog, darkness | mist, gloom, murk, haze
 densus:
@@ -123,4 +123,3 @@ pronus:
   adj: prōnus, prōna, prōnum; noAdverb
   de: vorgebeugt, geneigt (zu) | vornübergeneigt, nach vorn geneigt, vorwärts geneigt, vornüber, abschüssig, bereit
   en: leaning forward, inclined (to) | leaning forwards, bent forward, bending forward, prone, face down, headlong, sloping
-  overrides: {superl: ""}

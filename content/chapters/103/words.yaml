@@ -11,14 +11,13 @@ aeque:
   de: ebenso, gleich | genauso, gleichermaßen, in gleicher Weise, auf gleiche Weise, gleichmäßig, gerecht
   en: equally, just as | as, alike, in the same way, likewise, evenly, fairly, justly
 aevum:
-  noun: aevum, aevī n.
+  noun: aevum, aevī n.; singularOnly
   de: Zeitalter, Lebenszeit, Ewigkeit | Zeit, Leben, Alter, Lebensalter, Lebensdauer, Epoche
   en: age, lifetime, eternity | time, life, era, generation, lifespan
 exiguus:
   adj: exiguus, exigua, exiguum
   de: winzig, gering, knapp | klein, unbedeutend, kurz, wenig, spärlich, dürftig
   en: tiny, slight, scanty | small, little, short, meagre, meager, scarce, trifling
-  overrides: {comp: "", superl: ""}
 
 praeteritus:
   adj: praeteritus, praeterita, praeteritum; noComparison
@@ -37,7 +36,7 @@ terere:
   de: reiben, abnutzen, (Zeit) vergeuden | zerreiben, abreiben, aufreiben, verbrauchen, verschwenden, verbringen, dreschen
   en: rub, wear away, waste (time) | wear out, wear down, grind, use up, spend, fritter away, thresh
 reparare:
-  verb: reparāre, reparō, reparāvī, reparātum
+  verb: reparāre, reparō, reparāvī, reparātum; thirdPersonPassive
   de: wiederherstellen, wiedergewinnen, ersetzen | erneuern, reparieren, wiedererwerben, zurückgewinnen, wiederbeschaffen
   en: restore, recover, replace | renew, repair, regain, get back, make good
 
@@ -58,8 +57,9 @@ otiosus:
   adj: ōtiōsus, ōtiōsa, ōtiōsum
   de: untätig, müßig, frei von Pflichten | unbeschäftigt, ruhig, frei, faul, in Muße
   en: idle, at leisure | unoccupied, free, leisurely, inactive, quiet, on holiday, lazy
+  overrides: {adv comp: "", adv superl: ""}
 interponere:
-  verb: interpōnere, interpōnō, interposuī, interpositum
+  verb: interpōnere, interpōnō, interposuī, interpositum; thirdPersonPassive
   de: einschieben, dazwischenstellen | dazwischenlegen, dazwischensetzen, einlegen, einfügen, einschalten, geltend machen
   en: insert, put between | place between, put in, interpose, introduce, put in between
 
@@ -75,16 +75,15 @@ securus:
   adj: sēcūrus, sēcūra, sēcūrum
   de: sorglos, sicher | unbesorgt, sorgenfrei, unbekümmert, furchtlos, ohne Sorge, ruhig
   en: carefree, safe | free from care, untroubled, unconcerned, unworried, secure, careless
+  overrides: {adv superl: ""}
 disputare:
-  verb: disputāre, disputō, disputāvī, disputātum
+  verb: disputāre, disputō, disputāvī, disputātum; thirdPersonPassive
   de: diskutieren, erörtern | debattieren, besprechen, untersuchen, streiten, disputieren
   en: debate, discuss | argue, dispute, examine, reason
-  overrides: {1 pass: "", 2 pass: ""}
 disserere:
-  verb: disserere, disserō, disseruī, dissertum
+  verb: disserere, disserō, disseruī, dissertum; thirdPersonPassive
   de: sprechen (über), erörtern | reden, reden über, darlegen, vortragen, einen Vortrag halten, auseinandersetzen, besprechen, diskutieren
   en: speak (about), discuss | talk about, lecture, discourse, argue, explain, set out, examine
-  overrides: {1 pass: "", 2 pass: ""}
 
 castigare:
   verb: castīgāre, castīgō, castīgāvī, castīgātum
@@ -99,7 +98,7 @@ comprimere:
   de: unterdrücken, zusammendrücken | zusammenpressen, pressen, niederschlagen, zurückhalten, hemmen, bändigen
   en: suppress, press together | crush, squeeze, compress, restrain, check, hold back, put down
 ultio:
-  noun: ultiō, ultiōnis f.
+  noun: ultiō, ultiōnis f.; singularOnly
   de: Rache, Vergeltung | Strafe, Bestrafung
   en: revenge, vengeance | retribution, punishment, retaliation
 probitas:
@@ -116,7 +115,7 @@ excidere:
   de: herausfallen, entfallen | fallen, herabfallen, herunterfallen, hinausfallen, entgleiten, entschlüpfen, verloren gehen, vergessen werden
   en: fall out, slip from memory | fall, fall from, drop, drop out, slip out, escape, be forgotten, be lost
 inscribere:
-  verb: īnscrībere, īnscrībō, īnscrīpsī, īnscrīptum
+  verb: īnscrībere, īnscrībō, īnscrīpsī, īnscrīptum; thirdPersonPassive
   de: schreiben auf, beschriften, betiteln | daraufschreiben, darauf schreiben, aufschreiben, einschreiben, einmeißeln, eingravieren, mit einer Aufschrift versehen
   en: inscribe, write on, entitle | write in, engrave, label, give a title to
 pudicus:

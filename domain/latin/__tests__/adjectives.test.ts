@@ -1,5 +1,5 @@
 import { inflectLexeme } from "..";
-import { createAdjective, createLexeme, listForms } from "./lexemes";
+import { createAdjective, createLexeme, listForms, listSpellings } from "./lexemes";
 
 describe("declension", () => {
   test.each([
@@ -117,4 +117,11 @@ describe("adverbs", () => {
       "diūtius"
     );
   });
+});
+
+test("lists both superlatives of mātūrus", () => {
+  expect(listSpellings(createAdjective("mātūrus, mātūra, mātūrum"), "adverb superlative")).toEqual([
+    "mātūrissimē",
+    "mātūrrimē",
+  ]);
 });

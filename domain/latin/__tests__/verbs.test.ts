@@ -1,4 +1,4 @@
-import { inflectLexeme } from "..";
+import { findForm, inflectLexeme, matchesForm } from "..";
 import { createVerb, listForms, listSpellings } from "./lexemes";
 
 const AMARE = "amāre, amō, amāvī, amātum";
@@ -58,6 +58,8 @@ describe("variants", () => {
     ],
     ["nōscere, nōscō, nōvī, nōtum", "perfect infinitive active", ["nōvisse", "nōsse"]],
     ["lavāre, lavō, lāvī, lautum", "perfect infinitive active", ["lāvisse"]],
+    ["servāre, servō, servāvī, servātum", "perfect infinitive active", ["servāvisse", "servāsse"]],
+    [AMARE, "present indicative passive second singular", ["amāris"]],
   ])("lists the spellings of %s in the %s", (parts, tags, expected) => {
     expect(listSpellings(createVerb(parts), tags)).toEqual(expected);
   });
@@ -82,6 +84,24 @@ describe("deponents", () => {
   });
 });
 
+describe("a deponent with an active perfect", () => {
+  const reverti = createVerb("revertī, revertor, revertī, reversum");
+
+  test("has the compound perfect as a variant", () => {
+    expect(listSpellings(reverti, "perfect indicative first singular")).toEqual([
+      "revertī",
+      "reversus sum",
+      "reversa sum",
+    ]);
+  });
+
+  test("accepts the auxiliary before the participle", () => {
+    const form = findForm(reverti, ["perfect", "indicative", "third", "singular"])!;
+
+    expect(matchesForm("est reversus", form)).toBe(true);
+  });
+});
+
 describe("missing forms", () => {
   const venire = createVerb("venīre, veniō, vēnī, ventum", { flags: ["intransitive"] });
 
@@ -95,6 +115,18 @@ describe("missing forms", () => {
 
   test("gives an intransitive verb a neuter gerundive only", () => {
     expect(listForms(venire, "gerundive nominative")).toBe("veniendum");
+  });
+
+  test("keeps only the third person of the passive with thirdPersonPassive", () => {
+    const bibere = createVerb("bibere, bibō, bibī", { flags: ["thirdPersonPassive"] });
+
+    expect(listForms(bibere, "present indicative singular")).toBe("bibō, bibis, bibit, bibitur");
+  });
+
+  test("keeps only the third person with thirdPersonOnly", () => {
+    const accidere = createVerb("accidere, accidō, accidī", { flags: ["thirdPersonOnly"] });
+
+    expect(listForms(accidere, "present indicative active")).toBe("accidit, accidunt");
   });
 
   test("omits every passive with noPassive", () => {

@@ -82,6 +82,10 @@ function createSuperlativeBlock(lemma: string, stem: string): Block {
   if (lemma.endsWith("er")) {
     return { stem: `${lemma}rim`, table };
   }
+  if (lemma === "mātūrus") {
+    const suffixes = new Map(table.map((cell) => [cell.key, cell.suffixes]));
+    return { stem: "mātūrissim", table, variants: { stem: "mātūrrim", suffixes } };
+  }
   return { stem: stem + (SUPERLATIVES_IN_LIMUS.has(lemma) ? "lim" : "issim"), table };
 }
 

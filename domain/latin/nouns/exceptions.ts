@@ -67,10 +67,14 @@ export const ENDING_EXCEPTIONS: readonly EndingException[] = [
     "accusative singular": ["im", "em"],
     "ablative singular": ["ī", "e"],
   }),
-  createException("aetās cīvitās palūs pānis parēns parentēs sēdēs voluptās", {
-    "genitive plural": ["um", "ium"],
-  }),
-  createException("adulēscēns apis cliēns fraus mēnsis serpēns", {
+  createException(
+    `aetās calamitās cīvitās cupiditās hērēditās iūs laus palūs pānis parēns parentēs sēdēs
+    tempestās ūtilitās vātēs voluptās`,
+    {
+      "genitive plural": ["um", "ium"],
+    }
+  ),
+  createException("adulēscēns apis cliēns fraus īnfāns mēnsis serpēns", {
     "genitive plural": ["ium", "um"],
   }),
   createException("os", { "genitive plural": ["ium"] }),

@@ -17,7 +17,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ārī",
-      present: "or āris/āre ātur | āmur āminī antur",
+      present: "or āris ātur | āmur āminī antur",
       imperative: "_ āre | _ āminī",
     },
     participle: ["āns", "ant"],
@@ -38,7 +38,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ērī",
-      present: "eor ēris/ēre ētur | ēmur ēminī entur",
+      present: "eor ēris ētur | ēmur ēminī entur",
       imperative: "_ ēre | _ ēminī",
     },
     participle: ["ēns", "ent"],
@@ -58,7 +58,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ī",
-      present: "or eris/ere itur | imur iminī untur",
+      present: "or eris itur | imur iminī untur",
       imperative: "_ ere | _ iminī",
     },
     participle: ["ēns", "ent"],
@@ -78,7 +78,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "ī",
-      present: "ior eris/ere itur | imur iminī iuntur",
+      present: "ior eris itur | imur iminī iuntur",
       imperative: "_ ere | _ iminī",
     },
     participle: ["iēns", "ient"],
@@ -99,7 +99,7 @@ export const REGULAR_CONJUGATIONS: readonly Conjugation[] = [
     },
     passive: {
       infinitive: "īrī",
-      present: "ior īris/īre ītur | īmur īminī iuntur",
+      present: "ior īris ītur | īmur īminī iuntur",
       imperative: "_ īre | _ īminī",
     },
     participle: ["iēns", "ient"],

@@ -40,7 +40,7 @@ const ESSE_FORMS: FormTable = {
 /** orīrī and its compounds except adorīrī follow the 3rd conjugation in part. */
 function createOririForms(stem: string): FormTable {
   return {
-    "present indicative passive second singular": [`${stem}eris`, `${stem}ere`],
+    "present indicative passive second singular": [`${stem}eris`],
     "present indicative passive third singular": [`${stem}itur`],
     "present indicative passive first plural": [`${stem}imur`],
     "present indicative passive second plural": [`${stem}iminī`],

@@ -17,7 +17,7 @@ export const IRREGULAR_CONJUGATIONS = {
     },
     passive: {
       infinitive: "d-arī",
-      present: "d-or d-aris/dare d-atur | d-amur d-aminī d-antur",
+      present: "d-or d-aris d-atur | d-amur d-aminī d-antur",
       imperative: "_ d-are | _ d-aminī",
     },
     participle: ["d-āns", "d-ant"],
@@ -80,7 +80,7 @@ export const IRREGULAR_CONJUGATIONS = {
       imperative: "_ ī- | _ ī-te",
       futureImperative: "_ ī-tō ī-tō | _ ī-tōte e-untō",
     },
-    passive: { infinitive: "ī-rī", present: "e-or ī-ris/īre ī-tur | ī-mur ī-minī e-untur" },
+    passive: { infinitive: "ī-rī", present: "e-or ī-ris ī-tur | ī-mur ī-minī e-untur" },
     participle: ["i-ēns", "e-unt"],
   },
   ferre: {
@@ -97,7 +97,7 @@ export const IRREGULAR_CONJUGATIONS = {
     },
     passive: {
       infinitive: "fer-rī",
-      present: "fer-or fer-ris/ferre fer-tur | fer-imur fer-iminī fer-untur",
+      present: "fer-or fer-ris fer-tur | fer-imur fer-iminī fer-untur",
       imperative: "_ fer-re | _ fer-iminī",
     },
     participle: ["fer-ēns", "fer-ent"],

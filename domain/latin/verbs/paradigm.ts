@@ -12,7 +12,7 @@ import {
   VERBS_WITHOUT_PASSIVE,
 } from "./exceptions";
 import { IRREGULAR_CONJUGATIONS } from "./irregularConjugations";
-import { createPerfectBlock } from "./perfectSystem";
+import { createDeponentPerfectBlock, createPerfectBlock } from "./perfectSystem";
 import { getPresentSystem } from "./presentSystem";
 import { parsePrincipalParts, type VerbStems } from "./principalParts";
 import {
@@ -81,6 +81,12 @@ function createSupineBlocks({ supineStem }: VerbStems, ...tables: Table[]): Bloc
 
 function createPassiveBlocks(lexeme: Lexeme, stems: VerbStems): Block[] {
   const perfectBlocks = createSupineBlocks(stems, COMPOUND_TABLE, PERFECT_PARTICIPLE_TABLE);
+  if (stems.kind === "deponent" && stems.perfectStem) {
+    return [
+      createPresentPassiveBlock(stems),
+      ...createSupineBlocks(stems, PERFECT_PARTICIPLE_TABLE),
+    ];
+  }
   if (stems.kind === "deponent") {
     return [createPresentPassiveBlock(stems), ...perfectBlocks];
   }
@@ -103,7 +109,11 @@ function createPassiveBlocks(lexeme: Lexeme, stems: VerbStems): Block[] {
   return stems.supineStem ? blocks.map(restrictToImpersonal) : [];
 }
 
-function createActiveBlocks({ conjugation, kind, presentStem, perfectStem }: VerbStems): Block[] {
+function createActiveBlocks(stems: VerbStems): Block[] {
+  const { conjugation, kind, presentStem, perfectStem, supineStem } = stems;
+  if (kind === "deponent" && perfectStem && supineStem) {
+    return [createDeponentPerfectBlock(perfectStem, supineStem)];
+  }
   const blocks: Block[] = [];
   if (kind !== "deponent") {
     blocks.push({ stem: presentStem, table: getPresentSystem(conjugation).active });

@@ -1,6 +1,9 @@
 import type { Block } from "../paradigm";
+import { stripMacra } from "../spelling";
 import { createTaggedTable } from "../table";
+import { hasTags } from "../tags";
 import { createActiveRow } from "./rows";
+import { COMPOUND_TABLE } from "./supineSystem";
 
 const PERFECT_TABLE = createTaggedTable({
   "perfect indicative active": "ī istī it | imus istis ērunt/ēre",
@@ -42,17 +45,29 @@ export function createPerfectBlock(perfectStem: string, presentStem = ""): Block
   }
   const block = { stem: perfectStem, table: PERFECT_TABLE };
   // The v of movēre, mōvī belongs to the root and does not drop.
-  if (presentStem.endsWith("v") || perfectStem === "pāv") {
+  if (stripMacra(perfectStem) === presentStem || perfectStem === "pāv") {
     return block;
   }
   if (perfectStem.endsWith("īv")) {
-    return { ...block, contraction: { stem: perfectStem.slice(0, -2), suffixes: I_CONTRACTIONS } };
+    return { ...block, variants: { stem: perfectStem.slice(0, -2), suffixes: I_CONTRACTIONS } };
   }
   if (/[āēō]v$/.test(perfectStem)) {
     return {
       ...block,
-      contraction: { stem: perfectStem.slice(0, -1), suffixes: LONG_VOWEL_CONTRACTIONS },
+      variants: { stem: perfectStem.slice(0, -1), suffixes: LONG_VOWEL_CONTRACTIONS },
     };
   }
   return block;
+}
+
+/** Returns the active perfect of a deponent (revertī) with the compound forms as its variants. */
+export function createDeponentPerfectBlock(perfectStem: string, supineStem: string): Block {
+  const suffixes = new Map(
+    PERFECT_TABLE.map(({ key, tags }) => {
+      const tagsWithoutVoice = tags.filter((tag) => tag !== "active");
+      const compoundCells = COMPOUND_TABLE.filter((cell) => hasTags(cell, tagsWithoutVoice));
+      return [key, compoundCells.flatMap((cell) => cell.suffixes)];
+    })
+  );
+  return { stem: perfectStem, table: PERFECT_TABLE, variants: { stem: supineStem, suffixes } };
 }
