@@ -28,6 +28,7 @@ const WORDS = {
   15: { homo: "noun: homō, hominis m.", vos: "pron: vōs" },
   29: { "cum-when": "conj: cum", qui: "pron: quī, quae, quod", "quod-because": "conj: quod" },
   35: { "hic-this": "pron: hic, haec, hoc" },
+  78: { aliquis: "pron: aliquis, aliquid", donum: "noun: dōnum, dōnī n." },
 };
 
 /** Opens a directory that holds only `text`, under any file name. */

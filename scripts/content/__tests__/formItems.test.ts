@@ -82,3 +82,11 @@ test("reports drills that select too few forms", () => {
     "chapter.yaml:4: the drills select 2 forms, but the sets need 4",
   ]);
 });
+
+test("selects the second person singular of the present passive", () => {
+  expect(getDrillForms("amare pres pass 2 sg", 41)).toEqual(["amāris"]);
+});
+
+test("skips an agreement cell that would accept aliquid for aliquod", () => {
+  expect(getDrillForms("aliquis+donum sg", 78)).toEqual(["alicuius"]);
+});

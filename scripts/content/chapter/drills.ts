@@ -112,6 +112,11 @@ function createCell(word: Word, form: Form): DrillCell {
   return { wordId: word.id, tags, form: form.spellings[0] };
 }
 
+/** A cell such as aliquid, aliquod accepts both spellings, but only one agrees with a noun. */
+function hasSubstantiveSpelling(form: Form): boolean {
+  return form.spellings.some((spelling) => /^(ali|ec|ūnum)?quid/.test(spelling));
+}
+
 /** Expands `adjective+noun` to the cells in which the noun's spelling alone decides the adjective's. */
 function expandPair(pair: string, selector: FormSelector, scope: Scope): DrillCell[] {
   const [adjective, noun] = pair.split("+").map((id) => {
@@ -132,7 +137,7 @@ function expandPair(pair: string, selector: FormSelector, scope: Scope): DrillCe
   );
   return selectForms(adjective, selector, scope).flatMap((form) => {
     const nounForm = nounForms.find(({ tags }) => hasTags(form, [...tags, gender]));
-    if (!nounForm) {
+    if (!nounForm || hasSubstantiveSpelling(form)) {
       return [];
     }
     const [nounSpelling] = nounForm.spellings;
