@@ -1,10 +1,5 @@
 title: Arīōn et delphīnus | Arion und der Delfin | Arion and the dolphin
-laterWords: [lyra]
-glosses:
-  desilire-leap:
-    verb: dēsilīre, dēsiliō, dēsiluī; intransitive
-    de: hinabspringen
-    en: leap down
+laterWords: [lyra, desilire]
 sentences: |
   Arīōn poēta in oppidīs(abl) Italiae(gen) cantat multumque(acc n) aurum(acc) accipit.
   Der Dichter Arion singt in den Städten Italiens und bekommt viel Gold.

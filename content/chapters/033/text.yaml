@@ -1,18 +1,5 @@
 title: Horātius in ponte | Horatius auf der Brücke | Horatius on the bridge
-laterWords: [scutum]
-glosses:
-  fragor-crash:
-    noun: fragor, fragōris m.
-    de: Krachen, Getöse
-    en: crash, din
-  desilire-jump:
-    verb: dēsilīre, dēsiliō, dēsiluī, dēsultum; intransitive
-    de: hinabspringen
-    en: jump down
-  statua-statue:
-    noun: statua, statuae f.
-    de: Statue, Standbild
-    en: statue
+laterWords: [scutum, fragor, desilire, statua]
 sentences: |
   Porsenna, rēx Etrūscōrum, cum(cum-with) ingentibus(abl f) cōpiīs(abl) Rōmam contendēbat.
   Porsenna, der König der Etrusker, eilte mit gewaltigen Truppen nach Rom.

@@ -1,9 +1,5 @@
 title: Cloelia | Cloelia | Cloelia
-glosses:
-  statua-statue:
-    noun: statua, statuae f.
-    de: Statue, Standbild
-    en: statue
+laterWords: [statua]
 sentences: |
   Rōmānī(nom) cum(cum-with) Porsennā rēge foedus(acc) fēcērunt eīque(dat m) obsidēs(acc) dedērunt, puerōs et puellās nōbilēs(acc).
   Die Römer schlossen mit König Porsenna einen Vertrag und gaben ihm Geiseln, vornehme Jungen und Mädchen.

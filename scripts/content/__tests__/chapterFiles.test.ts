@@ -96,6 +96,14 @@ describe("texts", () => {
     expect(compileStory("laterWords: [homo]", "Homō amat.").errors).toEqual([]);
   });
 
+  test("reports a gloss that duplicates a course word", () => {
+    const glosses = "glosses:\n  bene-well: {adv: bene, de: gut, en: well}";
+
+    expect(compileStory(glosses, "Puer amat.").errors).toEqual([
+      "text.yaml:3: bene-well duplicates the word bene; list that id under laterWords",
+    ]);
+  });
+
   test("reports a sixth glossed word", () => {
     expect(
       compileStory("laterWords: [homo, bonus, bene, enim, vos, qui]", "Homō amat.").errors

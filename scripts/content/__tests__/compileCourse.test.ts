@@ -73,6 +73,14 @@ test("reports a wrong number of words", () => {
   ]);
 });
 
+test("reports a formOf that is not a word id", () => {
+  const readFile = createReadFile((text) => text.replace(/^puella:\n/m, "$&  formOf: puer\n"));
+
+  expect(checkWords(readFile, [1]).map(formatError)).toEqual([
+    'content/chapters/001/words.yaml:1: puella: formOf "puer" is not a word id',
+  ]);
+});
+
 test("exports a word with its example and its forms", () => {
   const [word] = createCourseExport(course).words;
 

@@ -72,7 +72,18 @@ function compileGlossedWords(file: TextFile, { chapterId, courseDictionary }: Sc
     return word ?? [];
   });
   const entrySource = { file, path: ["glosses"], chapterId, areNames: false };
-  const glossedWords = [...laterWords, ...compileEntries(file.data.glosses, entrySource)];
+  const glosses = compileEntries(file.data.glosses, entrySource);
+  for (const { id, lemma, pos } of glosses) {
+    const duplicate = courseDictionary.words.find(
+      (word) => word.lemma === lemma && word.pos === pos
+    );
+    if (duplicate) {
+      file.getReporter(["glosses", id])(
+        `${id} duplicates the word ${duplicate.id}; list that id under laterWords`
+      );
+    }
+  }
+  const glossedWords = [...laterWords, ...glosses];
   for (const { id } of glossedWords) {
     const word = courseDictionary.wordsById.get(id);
     if (word && word.chapterId <= chapterId) {

@@ -1,7 +1,7 @@
 import type { Word } from "@/domain/course";
 import { createStemIndex, type StemIndex } from "@/domain/latin";
 
-import { checkCount } from "../source/errors";
+import { checkCount, type ReportError } from "../source/errors";
 import type { SourceDirectory } from "../source/yamlFile";
 import { CHAPTER_IDS, getSetCount, isBossChapter, WORDS_PER_SET } from "../syllabus";
 import { compileEntries, entriesSchema } from "./entries";
@@ -19,6 +19,7 @@ export function createDictionary(words: Word[]): Dictionary {
 /** Reads the `words.yaml` of every chapter, complete or not. */
 export function loadCourseWords(openChapter: (chapterId: number) => SourceDirectory): Word[] {
   const wordsById = new Map<string, Word>();
+  const references: { id: string; formOf: string; report: ReportError }[] = [];
   for (const chapterId of CHAPTER_IDS) {
     if (isBossChapter(chapterId)) {
       continue;
@@ -35,13 +36,20 @@ export function loadCourseWords(openChapter: (chapterId: number) => SourceDirect
     );
     for (const word of compileEntries(file.data, { file, path: [], chapterId, areNames: false })) {
       const duplicate = wordsById.get(word.id);
+      const report = file.getReporter([word.id]);
       if (duplicate) {
-        file.getReporter([word.id])(
-          `${word.id}: chapter ${duplicate.chapterId} already has this id`
-        );
+        report(`${word.id}: chapter ${duplicate.chapterId} already has this id`);
       } else {
         wordsById.set(word.id, word);
       }
+      if (word.formOf !== undefined) {
+        references.push({ id: word.id, formOf: word.formOf, report });
+      }
+    }
+  }
+  for (const { id, formOf, report } of references) {
+    if (!wordsById.has(formOf)) {
+      report(`${id}: formOf "${formOf}" is not a word id`);
     }
   }
   return [...wordsById.values()];
