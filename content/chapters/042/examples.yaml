@@ -7,7 +7,7 @@ collis: |
   Von diesem Hügel aus kann man die ganze Stadt sehen.
   From this hill the whole city can be seen.
 expugnare: |
-  Ulixēs "Trōia" inquit "nōn vī, sed dolō expugnābitur."
+  Ulixēs "Trōia", inquit "nōn vī, sed dolō expugnābitur."
   Odysseus sagt: "Troja wird nicht mit Gewalt, sondern durch eine List erobert werden."
   Ulysses says, "Troy will be captured not by force but by a trick."
 fames: |

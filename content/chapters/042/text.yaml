@@ -21,7 +21,7 @@ sentences: |
   Inzwischen ließ der Anführer der Gallier, der einen Weg zwischen den Felsen gefunden hatte, seine Leute zusammenrufen.
   Meanwhile the leader of the Gauls, who had found a way between the rocks, ordered his men to be called together.
 
-  "Noctū" inquit "clam ascendēmus; neque cōnspiciēmur neque audiēmur: ita arx capiētur."
+  "Noctū", inquit "clam ascendēmus; neque cōnspiciēmur neque audiēmur: ita arx capiētur."
   "In der Nacht", sagte er, "werden wir heimlich hinaufsteigen; wir werden weder gesehen noch gehört werden: So wird die Burg eingenommen werden."
   "By night," he said, "we shall climb up secretly; we shall be neither seen nor heard: in this way the citadel will be taken."
 

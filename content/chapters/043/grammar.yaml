@@ -81,7 +81,7 @@
     Die Feinde sind besiegt worden, die Städte sind befreit worden.
     The enemy have been defeated; the towns have been freed.
 
-    "Ad cēnam invītāta sum," inquit Iūlia.
+    "Ad cēnam invītāta sum", inquit Iūlia.
     "Ich bin zum Essen eingeladen worden", sagt Julia.
     "I have been invited to dinner," says Julia.
 

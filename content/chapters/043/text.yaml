@@ -32,7 +32,7 @@ sentences: |
   Da wurde der Vater des Pontius, ein kluger alter Mann, von seinem Sohn um Rat gefragt.
   Then Pontius's father, a sensible old man, was consulted by his son.
 
-  "Aut dīmitte omnēs(acc m) cum(cum-with) honōre" inquit "aut omnēs(acc m) interfice! Ita Rōmānī(nom) aut amīcī(nom) erunt aut diū nōbīs(dat) nocēre nōn poterunt."
+  "Aut dīmitte omnēs(acc m) cum(cum-with) honōre", inquit "aut omnēs(acc m) interfice! Ita Rōmānī(nom) aut amīcī(nom) erunt aut diū nōbīs(dat) nocēre nōn poterunt."
   "Entweder lass alle in Ehren ziehen", sagte er, "oder töte alle! So werden die Römer entweder Freunde sein oder uns lange nicht schaden können."
   "Either let them all go with honour," he said, "or kill them all! That way the Romans will either be friends or be unable to harm us for a long time."
 

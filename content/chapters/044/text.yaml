@@ -24,7 +24,7 @@ sentences: |
   Sobald Jupiter sah, dass die Menschen vom Hunger gequält wurden, rief er Ceres herbei.
   As soon as Jupiter saw that mankind was being crushed by hunger, he summoned Ceres.
 
-  "Nisi fīlia mihi reddita(nom f) erit," inquit dea, "terra nihil(acc) pariet."
+  "Nisi fīlia mihi reddita(nom f) erit", inquit dea, "terra nihil(acc) pariet."
   "Wenn mir meine Tochter nicht zurückgegeben wird", sagte die Göttin, "wird die Erde nichts hervorbringen."
   "Unless my daughter is given back to me," said the goddess, "the earth will bring forth nothing."
 

@@ -24,7 +24,7 @@ sentences: |
   Cincinnatus ließ den Pflug stehen, wusch sich das Gesicht und nahm von seiner Frau die Toga entgegen.
   Cincinnatus left his plough, washed his face and took his toga from his wife.
 
-  Tum ūnus ē lēgātīs(abl) "Dictātor es(ind)," inquit. "Servā(servare) patriam ā perniciē!"
+  Tum ūnus ē lēgātīs(abl) "Dictātor es(ind)", inquit. "Servā(servare) patriam ā perniciē!"
   Da sagte einer der Gesandten: "Du bist Diktator. Rette die Heimat vor dem Untergang!"
   Then one of the envoys said, "You are dictator. Save your country from ruin!"
 

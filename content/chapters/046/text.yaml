@@ -34,7 +34,7 @@ sentences: |
   Am folgenden Tag ließ Pyrrhus einen Elefanten hinter einem Vorhang aufstellen; plötzlich wurde der Vorhang entfernt, und das Tier stieß über dem Kopf des Fabricius einen gewaltigen Laut aus.
   The next day Pyrrhus ordered an elephant to be placed behind a curtain; suddenly the curtain was removed, and the beast let out a tremendous noise above Fabricius's head.
 
-  Ille vultum nōn mūtāvit et "Neque heri" inquit "aurum(nom) tuum(nom) mē(acc) mōvit neque hodiē bēstia tua(nom f)."
+  Ille vultum nōn mūtāvit et "Neque heri", inquit "aurum(nom) tuum(nom) mē(acc) mōvit neque hodiē bēstia tua(nom f)."
   Der verzog keine Miene und sagte: "Weder hat mich gestern dein Gold beeindruckt noch heute dein Tier."
   He did not change his expression, and said, "Your gold did not move me yesterday, nor has your beast today."
 
@@ -42,7 +42,7 @@ sentences: |
   Später, während Fabricius als Konsul das Heer befehligte, kam der Arzt des Pyrrhus bei Nacht zu ihm.
   Later, while Fabricius was in charge of the army as consul, Pyrrhus's doctor came to him by night.
 
-  "Sī mihi praemium(acc) dederis," inquit, "rēgem venēnō(abl) necābō; nam ē manū meā pōculum(acc) sine(sine) metū accipit."
+  "Sī mihi praemium(acc) dederis", inquit, "rēgem venēnō(abl) necābō; nam ē manū meā pōculum(acc) sine(sine) metū accipit."
   "Wenn du mir eine Belohnung gibst", sagte er, "werde ich den König mit Gift töten; denn aus meiner Hand nimmt er den Becher ohne Furcht."
   "If you give me a reward," he said, "I shall kill the king with poison, for he takes a cup from my hand without fear."
 
@@ -54,7 +54,7 @@ sentences: |
   Zugleich schrieb er dem König, dass die Römer mit Waffen, nicht mit Gift Krieg führten.
   At the same time he wrote to the king that the Romans waged war with weapons, not with poison.
 
-  Pyrrhus diū tacitus stetit; tum "Neque sōl" inquit "ā cursū(cursus) suō(abl m) āvertī(inf) potest neque Fabricius ā virtūte."
+  Pyrrhus diū tacitus stetit; tum "Neque sōl", inquit "ā cursū(cursus) suō(abl m) āvertī(inf) potest neque Fabricius ā virtūte."
   Pyrrhus stand lange schweigend da; dann sagte er: "Die Sonne kann nicht von ihrer Bahn abgebracht werden und Fabricius nicht von der Tugend."
   Pyrrhus stood silent for a long time; then he said, "The sun cannot be turned from its course, nor Fabricius from virtue."
 

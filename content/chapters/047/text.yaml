@@ -9,7 +9,7 @@ sentences: |
   Zu ihm kam einst eine unbekannte alte Frau, die viele Meilen weit gewandert war.
   One day there came to him an unknown old woman, who had walked for many miles.
 
-  Novem librōs rēgī ostendit(perf) et "Hīs(abl m) librīs(abl)" inquit "ōrācula(nom) dīvīna(nom n) continentur; eōs tibi vēndere cupiō."
+  Novem librōs rēgī ostendit(perf) et "Hīs(abl m) librīs(abl)", inquit "ōrācula(nom) dīvīna(nom n) continentur; eōs tibi vēndere cupiō."
   Sie zeigte dem König neun Bücher und sagte: "In diesen Büchern sind göttliche Orakel enthalten; ich möchte sie dir verkaufen."
   She showed the king nine books and said, "Divine oracles are contained in these books; I want to sell them to you."
 
@@ -33,7 +33,7 @@ sentences: |
   Sofort warf sie drei weitere ins Feuer und änderte den Preis nicht.
   At once she threw three more into the fire and did not change the price.
 
-  "Bis mē(acc) contempsistī," inquit. "Nisi hōs trēs(acc m) ēmeris, nihil(nom) praeter cinerem supererit."
+  "Bis mē(acc) contempsistī", inquit. "Nisi hōs trēs(acc m) ēmeris, nihil(nom) praeter cinerem supererit."
   "Zweimal hast du mich verachtet", sagte sie. "Wenn du diese drei nicht kaufst, wird nichts außer Asche übrig sein."
   "Twice you have scorned me," she said. "Unless you buy these three, nothing will be left except ash."
 

@@ -41,7 +41,7 @@ sentences: |
   Der Feldherr zeigte den erschöpften Soldaten, denen schon die Hoffnung ausging, mit der Hand die Ebenen Italiens.
   With his hand the leader pointed out the plains of Italy to the tired soldiers, whose hope was already failing them.
 
-  "Hī montēs(nom)" inquit "moenia(nom) Rōmae(gen) sunt; cum(cum-when) superātī(nom) erunt, urbs in manibus(abl) nostrīs(abl f) erit."
+  "Hī montēs(nom)", inquit "moenia(nom) Rōmae(gen) sunt; cum(cum-when) superātī(nom) erunt, urbs in manibus(abl) nostrīs(abl f) erit."
   "Diese Berge", sagte er, "sind die Mauern Roms; wenn sie überwunden sind, wird die Stadt in unseren Händen sein."
   "These mountains," he said, "are the walls of Rome; when they have been crossed, the city will be in our hands."
 

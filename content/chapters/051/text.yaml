@@ -20,7 +20,7 @@ sentences: |
   An einem verborgenen Ort verband er Federn, die er nach und nach gesammelt hatte, mit Faden und Wachs; so setzte er leichte Flügel zusammen.
   In a hidden place he joined with thread and wax the feathers he had gradually collected; in this way he put together light wings.
 
-  Quās(qui) umerīs(dat) fīliī(gen) impōnēns(nom m) "Mediā viā volā!", inquit. "Sī nimis dēscenderis, undae(nom) pennīs(dat) nocēbunt; sī nimis ascenderis(futp), sōl(nom)."
+  Quās(qui) umerīs(dat) fīliī(gen) impōnēns(nom m) "Mediā viā volā!" inquit. "Sī nimis dēscenderis, undae(nom) pennīs(dat) nocēbunt; sī nimis ascenderis(futp), sōl(nom)."
   Während er sie seinem Sohn an die Schultern legte, sagte er: "Flieg auf dem mittleren Weg! Wenn du zu tief sinkst, werden die Wellen den Federn schaden, wenn du zu hoch steigst, die Sonne."
   As he was putting them on his son's shoulders, he said, "Fly a middle course! If you go too low, the waves will harm the feathers; if you go too high, the sun will."
 

@@ -41,7 +41,7 @@ sentences: |
   Obwohl draußen viele schrien, hörte er nichts, weil er mit seinen Studien beschäftigt war.
   Although many people were shouting outside, he heard nothing, being busy with his studies.
 
-  Subitō mīles ante eum cōnstitit(consistere) et nōmen(acc) eius(m) quaesīvit; senex autem vōce placidā "Abī!", inquit. "Figūrās meās turbās(turbare)."
+  Subitō mīles ante eum cōnstitit(consistere) et nōmen(acc) eius(m) quaesīvit; senex autem vōce placidā "Abī!" inquit. "Figūrās meās turbās(turbare)."
   Plötzlich blieb ein Soldat vor ihm stehen und fragte nach seinem Namen; der alte Mann aber sagte mit ruhiger Stimme: "Geh weg! Du bringst meine Figuren durcheinander."
   Suddenly a soldier stopped in front of him and asked his name; but the old man said in a calm voice, "Go away! You are disturbing my figures."
 

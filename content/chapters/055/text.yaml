@@ -9,11 +9,11 @@ sentences: |
   Ein vom Hunger geschwächter Wolf traf nachts zufällig einen fetten Hund.
   One night a wolf, worn out by hunger, happened to meet a fat dog.
 
-  "Unde tantum(tantus acc n) corpus(acc) habēs?", inquit. "Ego, quī(qui sg) tam ācriter pugnō, famē paene pereō. Sānē tibi invideō."
+  "Unde tantum(tantus acc n) corpus(acc) habēs?" inquit. "Ego, quī(qui sg) tam ācriter pugnō, famē paene pereō. Sānē tibi invideō."
   "Woher hast du einen so stattlichen Leib?", sagte er. "Ich, der ich so heftig kämpfe, komme vor Hunger fast um. Ich beneide dich wirklich."
   "Where do you get such a big body from?" he said. "I, who fight so fiercely, am almost dying of hunger. I certainly envy you."
 
-  Cui(qui m) canis(canis nom) "Nōlī mihi invidēre!", inquit. "Sī vīs(velle), tū quoque sīc vīvere potes."
+  Cui(qui m) canis(canis nom) "Nōlī mihi invidēre!" inquit. "Sī vīs(velle), tū quoque sīc vīvere potes."
   Der Hund sagte zu ihm: "Beneide mich nicht! Wenn du willst, kannst auch du so leben."
   The dog said to him, "Don't envy me! If you want, you too can live like this."
 

@@ -29,7 +29,7 @@ sentences: |
   Weil die Götter ihm gewogen waren, erhielt er eine wunderbare Ausrüstung: Merkur gab ihm Flügel und ein Schwert, Minerva einen Schild, der einem Spiegel glich.
   With the favour of the gods he received marvellous equipment: Mercury gave him wings and a sword, and Minerva a shield like a mirror.
 
-  "Nōlī Medūsam aspicere!", inquit dea. "Sī vīvus redīre vīs(velle), spectā potius imāginem eius(f) in scūtō!"
+  "Nōlī Medūsam aspicere!" inquit dea. "Sī vīvus redīre vīs(velle), spectā potius imāginem eius(f) in scūtō!"
   "Sieh Medusa nicht an!", sagte die Göttin. "Wenn du lebend zurückkehren willst, betrachte lieber ihr Bild im Schild!"
   "Do not look at Medusa!" said the goddess. "If you want to return alive, look rather at her image in the shield!"
 
