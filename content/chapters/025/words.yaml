@@ -50,8 +50,8 @@ flumen:
   en: river | stream, current
 opus:
   noun: opus, operis n.
-  de: Werk, Arbeit | Bauwerk, Kunstwerk, Tätigkeit, Mühe, Aufgabe
-  en: (piece of) work, task | job, labour, labor, deed, work of art, construction
+  de: Werk, Arbeit, (mit est) es ist nötig | Bauwerk, Kunstwerk, Tätigkeit, Mühe, Aufgabe, nötig, nötig sein, es ist notwendig, man braucht, brauchen
+  en: (piece of) work, task, (with est) there is need | job, labour, labor, deed, work of art, construction, need, there is need of, there is a need, it is necessary
 conficere:
   verb: cōnficere, cōnficiō, cōnfēcī, cōnfectum
   de: vollenden, beenden, anfertigen, erschöpfen | fertigstellen, fertig machen, fertigmachen, erledigen, herstellen, ausführen, zustande bringen, zu Ende bringen, aufreiben
