@@ -42,10 +42,10 @@ flagitium: |
   Amīcum in perīculō dēserere flāgitium est.
   Einen Freund in der Gefahr im Stich zu lassen, ist eine Schandtat.
   To desert a friend in danger is a shameful act.
-stuprum: |
-  Cicerō Catilīnae caedem et stuprum obiēcit.
-  Cicero warf Catilina Mord und Unzucht vor.
-  Cicero reproached Catiline with murder and debauchery.
+factio: |
+  Cōnsul sē nōn factiōnī, sed patriae(patria) servītūrum prōmīsit.
+  Der Konsul versprach, er werde nicht einer Partei, sondern dem Vaterland dienen.
+  The consul promised that he would serve not a faction but his country.
 inhumanus: |
   Dominus inhūmānus servīs(servus) aegrīs cibum negābat.
   Der unmenschliche Herr verweigerte den kranken Sklaven das Essen.

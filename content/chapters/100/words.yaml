@@ -44,14 +44,15 @@ flagitium:
   noun: flāgitium, flāgitiī n.
   de: Schandtat, Schande | Niederträchtigkeit, Gemeinheit, Verbrechen, Untat, Vergehen, Schmach, Skandal
   en: shameful act, disgrace | shameful deed, disgraceful act, outrage, scandal, crime, shame
-stuprum:
-  noun: stuprum, stuprī n.
-  de: Unzucht, Entehrung | Schändung, Schande, Ehebruch, Vergewaltigung, Ausschweifung
-  en: debauchery, violation | dishonour, dishonor, disgrace, immorality, adultery, rape, defilement
+factio:
+  noun: factiō, factiōnis f.
+  de: Partei, (politische) Gruppe | Gruppierung, Parteiung, Clique, Klüngel, Anhängerschaft, Anhang, Zirkuspartei
+  en: faction, (political) party | group, political group, clique, side, following
 inhumanus:
   adj: inhūmānus, inhūmāna, inhūmānum
   de: unmenschlich, roh | grausam, herzlos, unfreundlich, unhöflich, ungebildet, rücksichtslos
   en: inhuman, rude | inhumane, cruel, brutal, savage, heartless, unkind, uncivilised, uncivilized
+  overrides: {adv superl: ""}
 tractare:
   verb: tractāre, tractō, tractāvī, tractātum
   de: behandeln, handhaben | umgehen mit, sich beschäftigen mit, betreiben, bearbeiten, anfassen, verwalten, erörtern
@@ -71,7 +72,7 @@ indicium:
   de: Anzeichen, Beweis, Anzeige | Kennzeichen, Zeichen, Hinweis, Indiz, Merkmal, Aussage, Angabe
   en: sign, evidence, information | indication, proof, clue, token, disclosure
 patefacere:
-  verb: patefacere, patefaciō, patefēcī, patefactum
+  verb: patefacere, patefaciō, patefēcī, patefactum; thirdPersonPassive
   de: öffnen, aufdecken | aufmachen, enthüllen, offenlegen, offenbaren, verraten, zugänglich machen, ans Licht bringen
   en: open, reveal | throw open, open up, lay open, expose, disclose, uncover, bring to light
 manifestus:
