@@ -1,8 +1,7 @@
 incolere:
-  verb: incolere, incolō, incoluī
+  verb: incolere, incolō, incoluī; thirdPersonPassive
   de: bewohnen, wohnen | siedeln, besiedeln, leben, ansässig sein, wohnen in, leben in
   en: inhabit, live (in) | dwell, dwell in, reside, reside in, occupy
-  overrides: {1 pass: "", 2 pass: ""}
 pagus:
   noun: pāgus, pāgī m.
   de: Gau, Bezirk | Teilstamm, Stamm, Dorf, Landbezirk, Kanton, Distrikt
@@ -23,13 +22,13 @@ circiter:
 explorator:
   noun: explōrātor, explōrātōris m.
   de: Kundschafter, Späher | Aufklärer, Spion
-  en: scout, spy | explorer
+  en: scout, spy
 praemittere:
   verb: praemittere, praemittō, praemīsī, praemissum
   de: vorausschicken | voraussenden, vorschicken, voranschicken
   en: send ahead | send on ahead, send forward, send in advance, send on, send before
 profectio:
-  noun: profectiō, profectiōnis f.
+  noun: profectiō, profectiōnis f.; singularOnly
   de: Aufbruch, Abreise | Abmarsch, Abfahrt, Abzug
   en: departure | setting out, setting off, start, leaving
 biduum:
@@ -40,7 +39,6 @@ alacer:
   adj: alacer, alacris, alacre
   de: munter, eifrig, freudig | lebhaft, feurig, aufgeregt, fröhlich, schwungvoll, begeistert
   en: lively, eager, cheerful | keen, brisk, spirited, quick, active, enthusiastic
-  overrides: {superl: ""}
 
 commeatus:
   noun: commeātus, commeātūs m.
@@ -113,12 +111,13 @@ turbidus:
   adj: turbidus, turbida, turbidum
   de: trüb, unruhig, stürmisch | trübe, aufgewühlt, verwirrt, wirr, erregt
   en: muddy, troubled, stormy | murky, cloudy, turbid, turbulent, confused, wild, disturbed
+  overrides: {adv superl: ""}
 demere:
-  verb: dēmere, dēmō, dēmpsī, dēmptum
+  verb: dēmere, dēmō, dēmpsī, dēmptum; thirdPersonPassive
   de: wegnehmen, abnehmen | nehmen, abziehen, entfernen, beseitigen, herabnehmen
   en: take away, remove | take off, subtract, withdraw, take down
 concipere:
-  verb: concipere, concipiō, concēpī, conceptum
+  verb: concipere, concipiō, concēpī, conceptum; thirdPersonPassive
   de: fassen (Hoffnung, einen Plan), aufnehmen, empfangen | erfassen, auffassen, begreifen, sich vorstellen, schöpfen, abfassen
   en: conceive, take in | receive, catch, imagine, grasp, understand, absorb, form, take up
 suspendere:

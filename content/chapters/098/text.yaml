@@ -54,7 +54,7 @@ sentences: |
   However, they could not pursue them as they fled, for the cavalry, held back by a contrary wind, were still in Gaul.
 questions: |
   Warum landet Caesar nicht an der ersten Stelle? | Why does Caesar not land at the first place he reaches?
-  + Die Feinde könnten von den Felsen herab werfen. | The enemy could throw missiles from the cliffs.
+  + Die Feinde könnten Geschosse von den Felsen werfen. | The enemy could throw missiles from the cliffs.
   - Ein Sturm treibt die Flotte von der Küste fort. | A storm drives the fleet away from the coast.
   - Feindliche Schiffe versperren dort den Hafen. | Enemy ships are blocking the harbour there.
 

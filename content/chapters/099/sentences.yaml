@@ -6,7 +6,7 @@
 
   [O Aurum], {rel [O quod(qui)] {aci [S servum] [V cēlāvisse]} [V comperimus]}, [V quaerimus].
   Wir suchen das Gold, das der Sklave, wie wir erfahren haben, verborgen hat.
-  We are looking for the gold that we have found out the slave has hidden.
+  We are looking for the gold that, as we have found out, the slave has hidden.
   not: servus, quem, cēlārī
 
   [S Amīcus], {rel [D cui] {aci [S mē] [A ā pueritiā] [V crēdidisse]} [V scīs]}, [V adest].

@@ -45,8 +45,8 @@ sentences: |
   "If therefore you want peace, look for someone else to consult; but if you want war, you will find nobody more loyal than me."
 
   Hāc ōrātiōne rēgem, cuius(qui m) animum paulō ante hostīlem(m) esse vīderat, rūrsus sibi(sg) conciliāvit.
-  Mit dieser Rede gewann er den König wieder für sich, dessen Gesinnung, wie er gesehen hatte, kurz zuvor noch feindlich war.
-  With this speech he once more won over the king, whose attitude he had seen was hostile a little earlier.
+  Mit dieser Rede gewann er den König wieder für sich, dessen Gesinnung, wie er gesehen hatte, kurz zuvor noch feindlich gewesen war.
+  With this speech he once more won over the king, whose attitude, as he had seen, had been hostile a little earlier.
 
   Quod(qui acc) autem puer prōmīserat, id(acc) usque ad postrēmum(m) vītae(gen) diem servāvit.
   Was er aber als Junge versprochen hatte, das hielt er bis zum letzten Tag seines Lebens.

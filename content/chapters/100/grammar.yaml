@@ -29,8 +29,8 @@
     Da schrien die Jungen, Fidus bellte, der Koch wurde zornig.
     Then the boys shouted, Fidus barked and the cook grew angry.
 
-    Tempestās orta est: nautae vēla contrahere, aquam haurīre, deōs precārī.
-    Ein Sturm brach los: Die Seeleute holten die Segel ein, schöpften Wasser und beteten zu den Göttern.
+    Tempestās orta est: nautae vēla contrahere, aquam exhaurīre, deōs precārī.
+    Ein Sturm brach los: Die Seeleute holten die Segel ein, schöpften das Wasser aus und beteten zu den Göttern.
     A storm arose: the sailors took in the sails, bailed out water and prayed to the gods.
 
     Hostis aderat: portae claudī, mūrī(murus) armātīs(armatus) complērī.

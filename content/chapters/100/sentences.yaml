@@ -22,7 +22,7 @@
   {main [S Candidātus] [O pecūniam] [V largīrī]}, {main [O favōrem] [V quaerere]}.
   Der Kandidat verschenkte Geld, suchte Gunst.
   The candidate kept handing out money and seeking favour.
-  not: candidātum, quaerī, favor
+  not: candidātum, quaerī, favōrī
 
   {main [S Tribūnī] [O plēbem] [V concitāre]}, {main [S cōnsul] [V timēre]}.
   Die Tribunen hetzten das Volk auf, der Konsul fürchtete sich.
@@ -37,7 +37,7 @@
   {main [S Iuvenis neglegēns(neglegens)] [D libīdinī] [V servīre]}, {main [O patrimōnium] [V perdere]}.
   Der nachlässige junge Mann diente seiner Begierde, verschwendete sein Erbe.
   The careless young man was a slave to desire and wasted his inheritance.
-  not: iuvenem neglegentem, libīdinem, perdī
+  not: iuvenem neglegentem, libīdinem, patrimōniō
 3: |
   {main [S Dominus inhūmānus] [O servōs] [A male] [V tractāre]}, {main [D nēminī] [V parcere]}.
   Der unmenschliche Herr behandelte die Sklaven schlecht, schonte niemanden.

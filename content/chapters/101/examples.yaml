@@ -1,7 +1,7 @@
 reus: |
   Utrum(utrum) reus pecūniam rapuit an accēpit?
   Hat der Angeklagte das Geld geraubt oder bekommen?
-  Did the defendant steal the money or was he given it?
+  Did the defendant steal the money or receive it?
 accusator: |
   Accūsātor clāmat, tacet reus.
   Der Ankläger schreit, es schweigt der Angeklagte.

@@ -97,7 +97,7 @@
 - topic: syntax
   title: Doppelfragen | Double questions
   de: |
-    Eine **Doppelfrage** (Wahlfrage) stellt zwei Möglichkeiten zur Wahl. Das "oder" heißt hier *an*, nicht *aut* oder *vel*. Für "Bleibst du oder gehst du weg?" gibt es drei Formen:
+    Eine **Doppelfrage** (Wahlfrage) stellt zwei Möglichkeiten zur Wahl. Das "oder" heißt hier *an*, nicht *aut* oder *vel*. Für "Bleibst du oder gehst du weg?" sind drei Formen üblich:
 
     - *Utrum manēs an abīs?*
     - *Manēsne an abīs?*
@@ -109,7 +109,7 @@
 
     Steht *an* allein am Satzanfang, leitet es oft eine rhetorische Frage ein: *An dormīs?* – Oder schläfst du etwa?
   en: |
-    A **double question** (alternative question) offers a choice. Its word for "or" is *an*, not *aut* or *vel*. There are three ways to ask "Are you staying or leaving?":
+    A **double question** (alternative question) offers a choice. Its word for "or" is *an*, not *aut* or *vel*. There are three common ways to ask "Are you staying or leaving?":
 
     - *Utrum manēs an abīs?*
     - *Manēsne an abīs?*

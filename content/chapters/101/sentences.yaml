@@ -1,7 +1,7 @@
 1: |
   {main [X Utrum(utrum)] [S reus] [V mentītur]} {main [X an] [S accūsātor] [V errat]}?
-  Lügt der Angeklagte, oder irrt sich der Ankläger?
-  Is the defendant lying, or is the prosecutor mistaken?
+  Lügt der Angeklagte, oder irrt sich der Ankläger? (mit utrum)
+  Is the defendant lying, or is the prosecutor mistaken? (with utrum)
   not: vel, reum, errant
 
   {main [S Accūsātor] [V rogat]}, {main [V respondet] [S reus]}.
@@ -10,8 +10,8 @@
   not: accūsātōrem, respondent, rogātur
 
   [X Utrum(utrum)] [S testimōnium] [P perspicuum an obscūrum] [V est]?
-  Ist die Zeugenaussage klar oder unklar?
-  Is the testimony clear or obscure?
+  Ist die Zeugenaussage klar oder unklar? (mit utrum)
+  Is the testimony clear or obscure? (with utrum)
   not: perspicuum vel obscūrum, perspicuus an obscūrus
 
   {main [S Quis] [D dēfēnsōrī] [V crēdit]}, {main [S quis] [D reō] [V favet]}?
@@ -20,8 +20,8 @@
   not: dēfēnsōrem, reum, quem
 2: |
   [X Utrum(utrum)] [O accūsātiōnem an dēfēnsiōnem] [V parās]?
-  Bereitest du eine Anklage oder eine Verteidigung vor?
-  Are you preparing an accusation or a defence?
+  Bereitest du eine Anklage oder eine Verteidigung vor? (mit utrum)
+  Are you preparing an accusation or a defence? (with utrum)
   not: accūsātiō an dēfēnsiō, parāris
 
   [S Iūdex] [V quaerit], {iq [X utrum(utrum)] [S reus] [O sē] [V excūsāverit(subj) necne]}.
@@ -45,8 +45,8 @@
   not: hominem nefārium, spoliātus est, spoliāvērunt
 
   {main [X Utrum(utrum)] [O statuam(statua)] [V ēmistī]} {main [X an] [V rapuistī]}?
-  Hast du die Statue gekauft oder geraubt?
-  Did you buy the statue or steal it?
+  Hast du die Statue gekauft oder geraubt? (mit utrum)
+  Did you buy the statue or steal it? (with utrum)
   not: statua, rapuisset, ēmptus es
 
   [S Simulācrum] [A vidēlicet] [A suā sponte] [A ē dēlūbrō] [V exiit]!
@@ -60,8 +60,8 @@
   not: nūlla statua, nūllīus simulācrī, redditus est
 4: |
   [X Utrum(utrum)] [S quaestor an pūblicānus] [O centum sēstertiōs] [V accēpit]?
-  Hat der Quästor oder der Steuerpächter die hundert Sesterze bekommen?
-  Was it the quaestor or the tax collector who received the hundred sesterces?
+  Hat der Quästor oder der Steuerpächter die hundert Sesterze bekommen? (mit utrum)
+  Was it the quaestor or the tax collector who received the hundred sesterces? (with utrum)
   not: quaestōrem an pūblicānum, centum sēstertiī, acceptus est
 
   {main [S Pūblicānī] [O quaestum] [V amant]}, {main [V neglegunt] [O lēgēs]}.
@@ -100,8 +100,8 @@
   not: est, maius, stultitiam an impudentiam
 6: |
   {main [X Utrum(utrum)] [A in forum] [V vādis]} {main [X an] [A domī] [V manēs]}?
-  Gehst du aufs Forum, oder bleibst du zu Hause?
-  Are you going to the forum, or are you staying at home?
+  Gehst du aufs Forum, oder bleibst du zu Hause? (mit utrum)
+  Are you going to the forum, or are you staying at home? (with utrum)
   not: vel, domum, in forō
 
   [S Iste homō ingeniōsus] [A nīmīrum] [O omnia] [V scit]!
@@ -115,6 +115,6 @@
   not: amīcī, exclūderis, fūribus
 
   [X Utrum(utrum)] [S vīlla] [P bella(bellus) an sordida] [V est]?
-  Ist das Landhaus hübsch oder schmutzig?
-  Is the country house pretty or dirty?
+  Ist das Landhaus hübsch oder schmutzig? (mit utrum)
+  Is the country house pretty or dirty? (with utrum)
   not: bellam an sordidam, bellus an sordidus, sunt

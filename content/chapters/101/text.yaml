@@ -66,7 +66,7 @@ sentences: |
 
   Condemnāte(imp) Verrem, nē populus Rōmānus dubitet, utrum(utrum) in hōc(n) iūdiciō(abl) lēgēs(nom) plūs(acc) valeant an sēstertiī(nom)!
   Verurteilt Verres, damit das römische Volk nicht zweifelt, ob in diesem Gericht die Gesetze mehr gelten oder die Sesterze!
-  Condemn Verres, so that the Roman people need not wonder whether laws or sesterces count for more in this court!
+  Condemn Verres, so that the Roman people do not wonder whether laws or sesterces count for more in this court!
 questions: |
   Was bringen die Sklaven zu Verres zurück? | What do the slaves bring back to Verres?
   - Das Standbild des Herkules | The image of Hercules

@@ -82,7 +82,7 @@
   [V Scītō(fut imp 2)] {aci [S nōs] [A in cālīgine dēnsā] [V errāvisse]}!
   Du sollst wissen, dass wir im dichten Nebel umhergeirrt sind!
   You should know that we wandered about in thick fog!
-  not: nōbīs, errāvimus, errātūrōs esse
+  not: nōbīs, errāre, errātūrōs esse
 
   [A Hesternō diē] [A propter odōrem] [A vix] [I spīrāre] [V poterāmus].
   Am gestrigen Tag konnten wir wegen des Geruchs kaum atmen.
@@ -115,6 +115,6 @@
   not: signat, avunculum, intervēnī
 
   [V Scrībis] {aci [S frātrem] [P ad īram prōnum] [V esse]}.
-  Du schreibst, dass dein Bruder zum Zorn geneigt ist.
+  Du schreibst, dass dein Bruder zum Zorn neigt.
   You write that your brother is inclined to anger.
   not: frāter, ad īram prōnus, fuisse

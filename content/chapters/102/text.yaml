@@ -38,7 +38,7 @@ sentences: |
   It was in vain: the sea was raging, and in the morning the sun could not overcome the darkness.
 
   Aliī(nom) deōs invocābant, aliī(nom) odōre sulpuris territī(nom) abscēdēbant.
-  Die einen riefen die Götter an, die anderen liefen weg, erschreckt vom Geruch des Schwefels.
+  Die einen riefen die Götter an, die anderen entfernten sich, erschreckt vom Geruch des Schwefels.
   Some were calling upon the gods, while others, frightened by the smell of sulphur, were moving away.
 
   Ille, quī(qui sg) semper aegrē spīrābat, fūmum diūtius ferre nōn potuit et inter manūs(acc) servōrum collāpsus est.

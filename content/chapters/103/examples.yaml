@@ -112,8 +112,8 @@ inscribere: |
   The craftsman inscribed his name on the statue.
 pudicus: |
   Uxor pudīca Ulixem vīgintī annōs exspectāvit.
-  Seine sittsame Frau wartete zwanzig Jahre auf Odysseus.
-  His virtuous wife waited twenty years for Ulysses.
+  Die sittsame Ehefrau wartete zwanzig Jahre auf Odysseus.
+  The virtuous wife waited twenty years for Ulysses.
 sublimis: |
   Aquila in rūpe sublīmī nīdum facit.
   Der Adler baut sein Nest auf einem hohen Felsen.

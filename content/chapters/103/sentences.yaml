@@ -9,10 +9,10 @@
   Time is not as scarce as you think.
   not: nōn tam exiguus, quot, putāris
 
-  [O Amīcum] [A aequē] [V amō], {sub [C ac] [O frātrem]}.
+  [O Amīcum] [A aequē ac frātrem] [V amō].
   Ich liebe meinen Freund ebenso wie meinen Bruder.
   I love my friend just as much as I love my brother.
-  not: quot, frātrī, amīcus
+  not: aequē ac frātrī, amīcus, amat
 
   [S Omnia] [A perinde] [V ēvēnērunt], {sub [C ac] [V spērāveram]}.
   Alles ist genauso ausgegangen, wie ich gehofft hatte.
@@ -56,7 +56,7 @@
 
   {sub [C Quotiēns] [P fessī] [V sumus]}, [A totiēns] [O quiētem] [V interpōnimus].
   Sooft wir müde sind, so oft schieben wir eine Ruhepause ein.
-  We put in a rest as often as we are tired.
+  We put in a rest as often as we are tired. (with totiēns)
   not: quot, tot, fessōs
 4: |
   {rel [P Quantō(quanto) tranquillius(nom)] [S mare] [V est]}, [P tantō(tanto) sēcūriōrēs] [S nautae] [V sunt].
@@ -66,7 +66,7 @@
 
   [S Iste philosophus] [A aliter] [V vīvit], {sub [C ac] [V disserit]}.
   Dieser Philosoph da lebt anders, als er spricht.
-  That philosopher lives otherwise than he speaks.
+  That philosopher lives differently from the way he speaks.
   not: quot, vīvunt, disserunt
 
   [A Dē tranquillitāte] [V disputant], {sub [C tamquam] [P hostēs] [V sint]}.

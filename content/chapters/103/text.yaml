@@ -5,7 +5,7 @@ sentences: |
   Yesterday, my dear Lucilius, when I was examining my accounts, I noticed that ten sesterces were missing.
 
   Exigua(nom f) erat iactūra(iactura); ego tamen, velut sī tōtum(nom) patrimōnium(nom) perīsset, servōs castīgāvī, tabellās excussī(perf ind), omnēs(acc m) praeter mē(acc) culpāvī.
-  Der Verlust war winzig; ich aber wies, als ob mein ganzes Vermögen verloren gegangen wäre, die Sklaven zurecht, durchstöberte die Schreibtafeln und beschuldigte alle außer mir.
+  Der Verlust war winzig; ich aber wies, als ob mein ganzes Vermögen verloren gegangen wäre, die Sklaven zurecht, durchstöberte die Schreibtafeln und beschuldigte alle außer mir selbst.
   The loss was tiny; yet, as if my whole fortune had vanished, I scolded the slaves, ransacked the tablets and blamed everyone except myself.
 
   Sub occāsum(occasus) sōlis(sol) nummī(nom) tandem inventī sunt: ē meō(m) sinū excidērunt.
@@ -49,7 +49,7 @@ sentences: |
   Not at all; but guard your time as carefully as a miser guards his gold.
 
   Proinde cotīdiē ante somnum tē(acc) interrogā, nōn quantum(quantum) habeās, sed quemadmodum vīxeris(subj): hinc nāscitur tranquillitās.
-  Frage dich daher täglich vor dem Schlaf, nicht wie viel du hast, sondern wie du gelebt hast: Daraus entsteht Ruhe.
+  Frage dich daher täglich vor dem Schlaf nicht, wie viel du hast, sondern wie du gelebt hast: Daraus entsteht Ruhe.
   Therefore ask yourself every day before you sleep, not how much you have, but how you have lived: this is where calm comes from.
 
   Quaeris, ubi(ubi) nunc sint illī(nom) decem sēstertiī(nom)?

@@ -13,11 +13,11 @@ sentences: |
   The senators were silent, turned their eyes aside and moved away from him as if from a plague.
 
   Tum cōnsul surgit: "Utrum(utrum) senātor hūc vēnistī, Catilīna(voc), an explōrātor?"
-  Da erhob sich der Konsul: "Bist du als Senator hierher gekommen, Catilina, oder als Kundschafter?"
+  Da erhob sich der Konsul: "Bist du als Senator hierhergekommen, Catilina, oder als Kundschafter?"
   Then the consul rose: "Have you come here as a senator, Catiline, or as a spy?"
 
   "Sedēs inter nōs, perinde ac sī nēmō sciat, quid(quid acc) mōliāris."
-  "Du sitzt unter uns, geradeso als ob niemand wüsste, was du planst."
+  "Du sitzt unter uns, geradeso, als ob niemand wüsste, was du planst."
   "You sit among us just as if nobody knew what you were plotting."
 
   "Atquī sciō, apud quem(quis m) noctū fueris(subj); sciō, cui(quis m) urbem incendendam trādideris(subj); sciō, quōs(qui) sociōs ad mē trucīdandum(gerundive acc m) mīseris(subj)."
