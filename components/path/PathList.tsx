@@ -1,13 +1,13 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useRouter } from "expo-router";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Button, RaisedPressable } from "@/components/button";
 import { Icon } from "@/components/icon";
+import { renderScrollView } from "@/components/screen";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useTheme } from "@/hooks/useTheme";
@@ -24,10 +24,6 @@ type PathListProps = {
   notice: ReactNode;
   onUserScroll: () => void;
 };
-
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <ScrollView {...props} />;
-}
 
 /** The virtualised road, which opens at the current chapter, and the controls that float over it. */
 export function PathList({

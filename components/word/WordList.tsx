@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { renderScrollView } from "@/components/screen";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import type { Word } from "@/domain/course";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -37,11 +38,11 @@ export function WordList({ words }: WordListProps): ReactNode {
       )}
       getFixedItemSize={() => rowHeight}
       recycleItems
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
-        paddingLeft: SCREEN_MARGIN,
-        paddingRight: SCREEN_MARGIN,
+        paddingHorizontal: SCREEN_MARGIN,
         paddingBottom: bottomInset + SPACING.lg,
       }}
     />
