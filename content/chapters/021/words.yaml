@@ -66,7 +66,7 @@ frangere:
   de: (etwas) zerbrechen, brechen | zerschlagen, zertrümmern
   en: break | shatter, smash, crush, wreck
 iuvare:
-  verb: iuvāre, iuvō, iūvī, iūtum + acc
+  verb: iuvāre, iuvō, iūvī, iūtum, iuvātūrus/iūtūrus + acc
   de: unterstützen, helfen, erfreuen | freuen, Freude machen, nützen
   en: help, please | assist, aid, support, delight
 gladius:

@@ -65,7 +65,7 @@ supplex:
   adj: supplex, supplicis
   de: demütig bittend, flehend | demütig, bittend, flehentlich, kniefällig, schutzflehend, Bittsteller, Schutzflehender
   en: begging humbly, suppliant | humbly begging, begging, pleading, imploring, entreating, humble, kneeling, supplicant
-  overrides: {comp: "", superl: "", abl sg: "supplicī, supplice"}
+  overrides: {comp: "", superl: "", gen pl: "supplicum, supplicium"}
 supplicare:
   verb: supplicāre, supplicō, supplicāvī, supplicātum + dat
   de: anflehen, demütig bitten, beten (zu) | flehen (zu), bitten, kniefällig bitten, flehentlich bitten
