@@ -160,11 +160,10 @@ function findConstructionQuestion(
     const isAdjacent = phrases.indexOf(second) === phrases.indexOf(first) + 1;
     return [first.text, second.text].join(isAdjacent ? " " : " … ");
   };
-  // A predicate noun belongs to its verb, so a pair with it would be half right.
-  const isOutsideCore = (phrase: Phrase): boolean =>
-    phrase.element !== "predicateNoun" && !core.some(({ text }) => text === phrase.text);
+  // Any pair from inside the construction would be partly right.
+  const innerTexts = listPhrases([clause]).map(({ text }) => text);
   const distractors = phrases
-    .filter((phrase) => hasUndisputedElement(phrase) && isOutsideCore(phrase))
+    .filter((phrase) => hasUndisputedElement(phrase) && !innerTexts.includes(phrase.text))
     .flatMap((phrase) => core.map((corePhrase) => formatPair([phrase, corePhrase])));
   const { random } = context;
   const choices = createChoices(formatPair(core), shuffleValues(distractors, random), random);
