@@ -29,7 +29,7 @@
     A few other i-stems have *-im* in the accusative singular and *-ī* in the ablative. The commonest is *vīs* (force), whose usual singular forms are just *vīs, vim* and *vī*. Its plural *vīrēs* means "strength": do not confuse it with *virī* (men).
   examples: |
     Titus nōmina multārum urbium scit.
-    Titus weiß die Namen vieler Städte.
+    Titus kennt die Namen vieler Städte.
     Titus knows the names of many cities.
 
     Cīvēs nāvēs hostium cōnspexērunt.

@@ -5,7 +5,7 @@
   not: quis, cui(quis), magistrum
 
   {main [S Sacerdōs] [O respōnsum mīrum] [V dedit]}. {main [O Quod(qui)] [S nēmō] [V intellēxit]}.
-  Der Priester gab eine sonderbare Antwort. Niemand verstand diese.
+  Der Priester gab eine sonderbare Antwort. Niemand verstand sie.
   The priest gave a strange answer. Nobody understood it.
   not: quam(qui), quōs, nēminem
 

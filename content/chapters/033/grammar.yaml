@@ -43,7 +43,7 @@
     The slaves are carrying heavy stones.
 
     Magister nōmina omnium discipulōrum scit.
-    Der Lehrer weiß die Namen aller Schüler.
+    Der Lehrer kennt die Namen aller Schüler.
     The teacher knows the names of all the pupils.
 
     Equus celer est, nāvis quoque celeris est.

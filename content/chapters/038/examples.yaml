@@ -32,7 +32,7 @@ aeternus: |
   The Romans believed that their city was eternal.
 instituere: |
   Imperātor certāmen poētārum īnstituet.
-  Der Kaiser wird einen Wettkampf der Dichter einrichten.
+  Der Kaiser wird einen Wettbewerb für Dichter einrichten.
   The emperor will establish a contest for poets.
 praeclarus: |
   Athēnīs templum praeclārum Minervae aspiciētis.

@@ -9,7 +9,7 @@ exsilium: |
 custodia: |
   Cūstōdia hortī Fīdō trādita est; ille autem dormit.
   Die Bewachung des Gartens ist Fidus übertragen worden; der aber schläft.
-  The guarding of the garden has been entrusted to Fidus, but he is asleep.
+  Fidus has been entrusted with guarding the garden, but he is asleep.
 severus: |
   Quīntus magistrum sevērum timēns versūs dīligenter discit.
   Weil Quintus den strengen Lehrer fürchtet, lernt er die Verse sorgfältig.
@@ -71,7 +71,7 @@ dictum: |
   Die Aussprüche der Weisen bleiben im Gedächtnis, wenn man sie oft wiederholt hat.
   The sayings of the wise stick in the memory when they have been repeated often.
 sepelire: |
-  Rōmānī lēgī(lex) pārentēs mortuōs extrā urbem sepeliēbant.
+  Rōmānī lēgī(lex) pārentēs extrā urbem mortuōs sepeliēbant.
   Die Römer gehorchten dem Gesetz und begruben deshalb ihre Toten außerhalb der Stadt.
   Obeying the law, the Romans used to bury their dead outside the city.
 sinus: |

@@ -109,7 +109,7 @@ desiderium: |
 intendere: |
   Omnēs spectātōrēs oculōs in scaenam intendunt.
   Alle Zuschauer richten ihre Augen auf die Bühne.
-  All the spectators direct their eyes at the stage.
+  All the spectators direct their gaze at the stage.
 verberare: |
   Nōlī equum verberāre! Onus eius gravius est.
   Schlag das Pferd nicht! Seine Last ist zu schwer.

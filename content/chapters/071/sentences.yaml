@@ -74,10 +74,10 @@
   Since the master was away, the slaves were laughing freely.
   not: absit, abessent, rīdērent
 
-  {sub [C Cum(cum-when)] [S magister] [V dīcit]}, [S discipulī] [V silent].
-  Immer wenn der Lehrer spricht, sind die Schüler still.
-  Whenever the teacher is speaking, the pupils are silent.
-  not: dīceret, dīxisset, sileant
+  {sub [C Cum(cum-when)] [S magister] [V docet]}, [S discipulī] [V silent].
+  Immer wenn der Lehrer unterrichtet, sind die Schüler still.
+  Whenever the teacher is teaching, the pupils are silent.
+  not: docēret, docuisset, sileant
 5: |
   {sub [C Cum(cum-when)] [S dracō] [V dormīret]}, [S iuvenis] [O pellem] [V rapuit].
   Als der Drache schlief, raubte der junge Mann das Fell.

@@ -49,7 +49,7 @@ sentences: |
   When the citizens had heard this, they were moved by shame: "We are unjust, especially since Marius saved Italy."
 
   Itaque omnium(m) cōnsēnsū eī(dat m) vestem nāvemque dedērunt, ut in Āfricam effugeret.
-  Deshalb gaben sie ihm mit Zustimmung aller Kleidung und ein Schiff, damit er nach Afrika entkam.
+  Deshalb gaben sie ihm mit allgemeiner Zustimmung Kleidung und ein Schiff, damit er nach Afrika entkam.
   And so, with the agreement of all, they gave him clothing and a ship so that he might escape to Africa.
 
   Inde proximō(abl m) annō(abl) Rōmam rediit, ubi(ubi) mox rūrsus cōnsul fuit.

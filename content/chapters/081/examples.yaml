@@ -80,7 +80,7 @@ popularis: |
   Caesar knew that he would be popular because of his magnificent games.
 nancisci: |
   Fīdus in forō magnum os nactus domum cucurrit.
-  Als Fidus auf dem Forum zufällig einen großen Knochen bekommen hatte, lief er nach Hause.
+  Nachdem Fidus auf dem Forum einen großen Knochen bekommen hatte, lief er nach Hause.
   Having got hold of a big bone in the forum, Fidus ran home.
 spolia: |
   Imperātor spolia in templō Iovis positūrus est.

@@ -1,7 +1,7 @@
 1: |
   [O Occāsiōnem] [G fugiendī] [V exspectāmus].
   Wir warten auf eine Gelegenheit zu fliehen.
-  We are waiting for an opportunity of fleeing.
+  We are waiting for an opportunity to flee.
   not: fugiendum, fugientī, occāsiō
 
   [S Ōrātor] [A meditandō] [O facultātem dīcendī] [V auget].

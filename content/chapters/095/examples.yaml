@@ -16,7 +16,7 @@ nefas: |
   Know that it is a sin to plunder temples!
 deportare: |
   Pīrātae omnem praedam in īnsulam dēportāvēre.
-  Die Piraten brachten die ganze Beute auf eine Insel weg.
+  Die Piraten brachten die ganze Beute auf eine Insel.
   The pirates carried all the loot away to an island.
 decemviri: |
   Decemvirī lēgēs in duodecim tabulīs scrīpsēre.

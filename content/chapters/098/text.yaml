@@ -50,8 +50,8 @@ sentences: |
   At last the Romans gained the beach, hurled their javelins and put the enemy to flight.
 
   Fugientēs(acc m) tamen persequī nōn possunt: equitēs(nom) enim ventō(abl) adversō(adversus-opposite abl m) retentī(nom) adhūc in Galliā erant.
-  Die Fliehenden konnten sie jedoch nicht verfolgen: Die Reiter waren nämlich vom Gegenwind zurückgehalten worden und noch in Gallien.
-  However, they could not pursue them as they fled, for the cavalry, held back by a contrary wind, were still in Gaul.
+  Sie konnten die Fliehenden jedoch nicht verfolgen: Die Reiter waren nämlich vom Gegenwind zurückgehalten worden und noch in Gallien.
+  However, they could not pursue the fleeing enemy, for the cavalry, held back by a contrary wind, were still in Gaul.
 questions: |
   Warum landet Caesar nicht an der ersten Stelle? | Why does Caesar not land at the first place he reaches?
   + Die Feinde könnten Geschosse von den Felsen werfen. | The enemy could throw missiles from the cliffs.
