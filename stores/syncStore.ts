@@ -19,7 +19,7 @@ export type SyncState = {
   /** Why the last sync failed, or null if it succeeded. */
   errorCode: ErrorCode | null;
   unsentCount: number;
-  /** The records that the server has refused since launch. They exist only on this device. */
+  /** The records that the server has refused since launch. The next launch sends them again. */
   rejectedCount: number;
   /** Resolves after a sync that started no earlier than this call. Never rejects. */
   requestSync: () => Promise<void>;
@@ -59,7 +59,6 @@ export function createSyncStore(
             sendAuthorized((token) => api.downloadChanges(token, cursor)),
           uploadChanges: (upload) => sendAuthorized((token) => api.uploadChanges(token, upload)),
           trackWrite: progressStore.getState().trackWrite,
-          onRejection: (recordCount) => set({ rejectedCount: get().rejectedCount + recordCount }),
         });
         failureCount = 0;
         set({ isSyncing: false, errorCode: null });
@@ -74,19 +73,25 @@ export function createSyncStore(
       }
     }
 
+    function updateCounts(): void {
+      set({
+        unsentCount: repository.countUnsentRecords(),
+        rejectedCount: repository.countRejectedRecords(),
+      });
+    }
+
     function handleProgressChange(progress: LearnerProgress, previous: LearnerProgress): void {
-      const unsentCount = repository.countUnsentRecords();
-      set({ unsentCount });
-      // A running sync empties the queue by itself, and its own writes must not start another.
+      updateCounts();
       const hasTrigger = TRIGGER_FIELDS.some((field) => progress[field] !== previous[field]);
-      if (hasTrigger && unsentCount > 0 && !get().isSyncing) {
+      if (hasTrigger && get().unsentCount > 0) {
         void get().requestSync();
       }
     }
 
     function handleSessionChange(): void {
       failureCount = 0;
-      set({ errorCode: null, rejectedCount: 0, unsentCount: repository.countUnsentRecords() });
+      set({ errorCode: null });
+      updateCounts();
       void get().requestSync();
     }
 
@@ -105,6 +110,7 @@ export function createSyncStore(
       },
 
       startAutoSync(): () => void {
+        updateCounts();
         const unsubscribeFunctions = [
           progressStore.subscribe((state, previous) =>
             handleProgressChange(state.progress, previous.progress)

@@ -14,6 +14,7 @@ import {
   type StoredState,
 } from "./sharding";
 import { ShardStore } from "./shardStore";
+import type { BatchIndex } from "./syncQueue";
 
 /** Unsent records of `userId`, as they were when the sync queue stood at `sequence`. */
 export type SyncBatch = Readonly<{ userId: string; sequence: number; changes: SyncedChanges }>;
@@ -95,6 +96,10 @@ export class ProgressRepository {
     return this.getState().queue.size;
   }
 
+  countRejectedRecords(): number {
+    return this.getState().queue.rejectedCount;
+  }
+
   /** Returns null if nothing is unsent. The records stay queued until acknowledged. */
   readSyncBatch(maxRecordCount: number): SyncBatch | null {
     const { progress, account, queue } = this.getState();
@@ -107,14 +112,20 @@ export class ProgressRepository {
 
   /**
    * Dequeues the records of `batch` that were not edited since it was read, and merges the server's
-   * `winners`. Does nothing if the progress no longer belongs to `batch.userId`.
+   * `winners`. The `rejected` records are queued again at the next launch. Does nothing if the
+   * progress no longer belongs to `batch.userId`.
    */
-  async acknowledgeSyncBatch(batch: SyncBatch, winners: Partial<SyncedChanges>): Promise<void> {
+  async acknowledgeSyncBatch(
+    batch: SyncBatch,
+    winners: Partial<SyncedChanges>,
+    rejected: readonly BatchIndex[] = []
+  ): Promise<void> {
     const { account, queue } = this.getState();
     if (account?.userId !== batch.userId) {
       return;
     }
     queue.dequeue(batch.changes, batch.sequence);
+    queue.markRejected(batch.changes, rejected);
     this.markShardsPending(batch.changes);
     this.applyChanges(winners);
     await this.flush();

@@ -6,6 +6,9 @@ type SyncedRecord = SyncedChanges[RecordListName][number];
 /** The stored form of a part of the queue. */
 export type UnsentIds = Partial<Record<RecordListName, readonly string[]>>;
 
+/** Identifies a record of an uploaded batch. */
+export type BatchIndex = Readonly<{ collection: RecordListName; index: number }>;
+
 export const RECORD_LIST_NAMES = ["settings", "logs", "purchases", "chapters", "cards"] as const;
 
 /** Returns an id that is unique within the record's list. */
@@ -28,6 +31,8 @@ export class SyncQueue {
     chapters: new Map(),
     cards: new Map(),
   };
+  /** Exported as unsent but never selected, so that each launch sends these records once. */
+  private rejectedIds: Partial<Record<RecordListName, Set<string>>> = {};
   private lastSequence = 0;
 
   get sequence(): number {
@@ -38,11 +43,16 @@ export class SyncQueue {
     return RECORD_LIST_NAMES.reduce((sum, listName) => sum + this.sequencesById[listName].size, 0);
   }
 
+  get rejectedCount(): number {
+    return Object.values(this.rejectedIds).reduce((sum, ids) => sum + ids.size, 0);
+  }
+
   enqueue(records: SyncedChanges): void {
     this.lastSequence++;
     for (const listName of RECORD_LIST_NAMES) {
-      for (const record of records[listName]) {
-        this.sequencesById[listName].set(getRecordId(record), this.lastSequence);
+      for (const id of records[listName].map(getRecordId)) {
+        this.sequencesById[listName].set(id, this.lastSequence);
+        this.rejectedIds[listName]?.delete(id);
       }
     }
   }
@@ -59,7 +69,18 @@ export class SyncQueue {
     }
   }
 
+  /** Call after `dequeue`. Skips a record that is still queued because of a later edit. */
+  markRejected(records: SyncedChanges, indices: readonly BatchIndex[]): void {
+    for (const { collection, index } of indices) {
+      const id = getRecordId(records[collection][index]);
+      if (!this.sequencesById[collection].has(id)) {
+        (this.rejectedIds[collection] ??= new Set()).add(id);
+      }
+    }
+  }
+
   clear(): void {
+    this.rejectedIds = {};
     for (const listName of RECORD_LIST_NAMES) {
       this.sequencesById[listName].clear();
     }
@@ -85,12 +106,14 @@ export class SyncQueue {
     };
   }
 
-  /** Returns the ids of those `records` that are queued. */
+  /** Returns the ids of those `records` that are queued or rejected. */
   exportIds(records: Partial<SyncedChanges>): UnsentIds {
     const unsentIds: UnsentIds = {};
     for (const listName of RECORD_LIST_NAMES) {
       const sequences = this.sequencesById[listName];
-      const ids = (records[listName] ?? []).map(getRecordId).filter((id) => sequences.has(id));
+      const ids = (records[listName] ?? [])
+        .map(getRecordId)
+        .filter((id) => sequences.has(id) || this.rejectedIds[listName]?.has(id));
       if (ids.length > 0) {
         unsentIds[listName] = ids;
       }

@@ -2,6 +2,7 @@ import {
   type ChapterOutline,
   confirmMastery,
   createChanges,
+  listRecords,
   mergeChanges,
 } from "@/domain/progress";
 
@@ -21,8 +22,6 @@ type SyncDependencies = Readonly<{
   uploadChanges: (upload: Upload) => Promise<UploadResult>;
   /** Receives every repository write. */
   trackWrite: (write: Promise<void>) => Promise<void>;
-  /** Receives the number of records that the server refused and that have left the queue. */
-  onRejection: (recordCount: number) => void;
 }>;
 
 /**
@@ -48,7 +47,9 @@ async function pullChanges(dependencies: SyncDependencies): Promise<SyncPage> {
   do {
     const account = requireAccount(repository);
     page = await downloadChanges(account.revision);
-    if (page.syncEpoch !== account.syncEpoch) {
+    if (page.cursor < account.revision) {
+      await enqueueAllRecords(dependencies, { ...account, revision: 0, syncEpoch: page.syncEpoch });
+    } else if (page.syncEpoch !== account.syncEpoch) {
       await adoptNewEpoch(dependencies, account);
     } else if (page.cursor !== account.revision) {
       await trackWrite(
@@ -70,7 +71,6 @@ async function pushBatch({
   getTime,
   uploadChanges,
   trackWrite,
-  onRejection,
 }: SyncDependencies): Promise<UploadResult | null> {
   const account = requireAccount(repository);
   const batch = repository.readSyncBatch(BATCH_SIZE);
@@ -89,13 +89,19 @@ async function pushBatch({
     repository.saveRemoteChanges(createChanges(), { ...account, revision: result.cursor }),
   ];
   if (batch) {
-    writes.push(repository.acknowledgeSyncBatch(batch, result.changes));
+    writes.push(repository.acknowledgeSyncBatch(batch, result.changes, result.rejected));
   }
   await Promise.all(writes.map(trackWrite));
-  if (result.rejected.length > 0) {
-    onRejection(result.rejected.length);
-  }
   return result;
+}
+
+/** The server has lost revisions that it acknowledged, as after a restore from a backup. */
+async function enqueueAllRecords(
+  { repository, trackWrite }: SyncDependencies,
+  account: SyncAccount
+): Promise<void> {
+  const progress = repository.getProgress();
+  await trackWrite(repository.replaceAll(progress, account, listRecords(progress)));
 }
 
 /** Another device has replaced the cloud's progress. Of the local changes, only unsent logs survive. */

@@ -1,4 +1,5 @@
 import { FAKE_SERVER_URL, FakeServer } from "@/dev/fakes/server";
+import { FakeProfile } from "@/dev/fakes/server/FakeProfile";
 import { recordChapterTestResult } from "@/domain/progress";
 import { createApiClient } from "@/services/api";
 
@@ -121,6 +122,40 @@ test("does not let a rejected record block the queue", async () => {
   expect(await getCloudXp()).toBe(10);
 });
 
+test("sends a rejected record again after a relaunch", async () => {
+  const device = await signInDevice();
+  device.earnXp(201);
+  await device.requestSync();
+  const relaunchedDevice = await device.relaunch();
+  relaunchedDevice.startAutoSync();
+
+  await relaunchedDevice.requestSync();
+
+  expect(relaunchedDevice.getSyncState().rejectedCount).toBe(1);
+});
+
+test("counts the unsent records after a launch without a token", async () => {
+  const device = await signInDevice();
+  device.earnXp(10);
+  device.tokenStore.session = null;
+  const relaunchedDevice = await device.relaunch();
+
+  relaunchedDevice.startAutoSync();
+
+  expect(relaunchedDevice.getSyncState().unsentCount).toBe(1);
+});
+
+test("uploads everything again to a server that was restored from a backup", async () => {
+  const device = await signInDevice();
+  device.earnXp(30);
+  await device.requestSync();
+  server.users[0].profile = new FakeProfile();
+
+  await device.requestSync();
+
+  expect(await getCloudXp()).toBe(30);
+});
+
 test("uploads in batches of 200 and downloads in pages", async () => {
   const [device, otherDevice] = [await signInDevice(), await signInDevice()];
   Array.from({ length: 1100 }, (_, index) => device.answerWord(`word${index}`, 1));
@@ -198,6 +233,36 @@ describe("automatic sync", () => {
     device.earnXp(10);
     await jest.advanceTimersByTimeAsync(0);
     expect(server.requestLog).toEqual(["GET /sync", "PUT /sync"]);
+  });
+
+  test("sends a setting that was changed during a failing sync without a retry delay", async () => {
+    const device = await signInDevice();
+    device.startAutoSync();
+    interceptUpload = () => {
+      device.changeSettings({ isDiscoverable: false });
+      throw new TypeError("Connection reset");
+    };
+
+    device.earnXp(10);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.users[0].isDiscoverable).toBe(false);
+  });
+
+  test("sends a setting that was changed in any microtask of a running sync", async () => {
+    const device = await signInDevice();
+    device.startAutoSync();
+
+    for (let microtaskCount = 0; microtaskCount < 100; microtaskCount++) {
+      void device.requestSync();
+      for (let index = 0; index < microtaskCount; index++) {
+        await Promise.resolve();
+      }
+      device.changeSettings({ sound: false });
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect(device.getSyncState().unsentCount).toBe(0);
+    }
   });
 
   test("starts on reconnect", async () => {
