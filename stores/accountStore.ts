@@ -15,6 +15,7 @@ import {
   mergeBothSides,
   type Migration,
   replaceCloudSide,
+  revertReplacement,
   startNewAccount,
 } from "@/services/sync";
 import type { Services } from "@/services/types";
@@ -27,7 +28,11 @@ type AccountStatus = "loading" | "guest" | "signedIn" | "expired";
 export type ProgressChoice = "merge" | "cloud" | "device";
 
 /** A sign-in that waits for a `ProgressChoice`, because device and cloud both have progress. */
-type Conflict = Readonly<{ session: AuthSession; cloud: CloudSnapshot }>;
+type Conflict = Readonly<{
+  session: AuthSession;
+  cloud: CloudSnapshot;
+  hasSentReplacement?: boolean;
+}>;
 
 export type AccountState = {
   status: AccountStatus;
@@ -38,6 +43,7 @@ export type AccountState = {
   signUp: (credentials: Credentials) => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
   confirmPasswordReset: (confirmation: ResetConfirmation) => Promise<void>;
+  /** While a choice is being applied, waits for that one and ignores `choice`. */
   resolveConflict: (choice: ProgressChoice) => Promise<void>;
   /** Has no effect while a choice is being applied. */
   cancelConflict: () => void;
@@ -53,7 +59,7 @@ export type AccountStore = StoreApi<AccountState>;
 export function createAccountStore(services: Services, progressStore: ProgressStore): AccountStore {
   const { api, tokenStore, progressRepository: repository } = services;
   const { trackWrite } = progressStore.getState();
-  let isResolving = false;
+  let pendingResolution: Promise<void> | null = null;
 
   /** Best effort: the device forgets the token either way. */
   function revokeToken({ token }: AuthSession): void {
@@ -93,15 +99,16 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
       }
     }
 
-    async function applyChoice(
-      { session, cloud }: Conflict,
-      choice: ProgressChoice
-    ): Promise<void> {
-      const request = { api, token: session.token, now: services.getTime() };
-      const snapshot =
-        choice === "device"
-          ? await replaceCloudSide(repository.getProgress(), cloud, request)
-          : cloud;
+    async function applyChoice(conflict: Conflict, choice: ProgressChoice): Promise<void> {
+      const { session, cloud } = conflict;
+      const context = { api, token: session.token, now: services.getTime() };
+      let snapshot = cloud;
+      if (choice === "device") {
+        set({ conflict: { ...conflict, hasSentReplacement: true } });
+        snapshot = await replaceCloudSide(repository.getProgress(), cloud, context);
+      } else if (conflict.hasSentReplacement) {
+        snapshot = await revertReplacement(cloud, context);
+      }
       const createMigration = choice === "cloud" ? keepCloudSide : mergeBothSides;
       await applyMigration(session, (local) => createMigration(local, snapshot));
     }
@@ -162,15 +169,15 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
         if (!conflict) {
           return;
         }
-        isResolving = true;
-        await applyChoice(conflict, choice).finally(() => {
-          isResolving = false;
+        pendingResolution ??= applyChoice(conflict, choice).finally(() => {
+          pendingResolution = null;
         });
+        await pendingResolution;
       },
 
       cancelConflict(): void {
         const { conflict } = get();
-        if (conflict && !isResolving) {
+        if (conflict && !pendingResolution) {
           revokeToken(conflict.session);
           set({ conflict: null });
         }

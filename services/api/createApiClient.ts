@@ -6,6 +6,9 @@ import type { ApiClient, Replacement, Upload } from "./types";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
+/** A replacement is one request of up to 2 MB. At 300 bytes a record, this allows for 100 kbit/s. */
+const REPLACEMENT_TIMEOUT_PER_RECORD_MS = 25;
+
 export type Fetch = (request: Request) => Promise<Response>;
 
 type RequestOptions = { signal: AbortSignal; headers: Record<string, string> };
@@ -27,13 +30,14 @@ export function createApiClient(baseUrl: string | null, fetch?: Fetch): ApiClien
   async function sendRequest<Data>(
     label: string,
     token: string | null,
-    send: (options: RequestOptions) => Promise<RequestResult<Data>>
+    send: (options: RequestOptions) => Promise<RequestResult<Data>>,
+    timeoutMs = REQUEST_TIMEOUT_MS
   ): Promise<Data> {
     if (baseUrl === null) {
       throw new ApiError("not_configured", "EXPO_PUBLIC_API_URL is not set to an https address");
     }
     const headers: RequestOptions["headers"] = token ? { Authorization: `Bearer ${token}` } : {};
-    const { data, error, response } = await runWithTimeout(label, (signal) =>
+    const { data, error, response } = await runWithTimeout(label, timeoutMs, (signal) =>
       send({ signal, headers })
     );
     if (!response.ok) {
@@ -73,8 +77,12 @@ export function createApiClient(baseUrl: string | null, fetch?: Fetch): ApiClien
         client.PUT("/sync", { ...options, body: upload as Mutable<Upload> })
       ),
     replaceProgress: (token, replacement) =>
-      sendRequest("POST /sync/replace", token, (options) =>
-        client.POST("/sync/replace", { ...options, body: replacement as Mutable<Replacement> })
+      sendRequest(
+        "POST /sync/replace",
+        token,
+        (options) =>
+          client.POST("/sync/replace", { ...options, body: replacement as Mutable<Replacement> }),
+        getReplacementTimeout(replacement)
       ),
     getLeague: (token) =>
       sendRequest("GET /league", token, (options) => client.GET("/league", options)),
@@ -97,9 +105,15 @@ export function createApiClient(baseUrl: string | null, fetch?: Fetch): ApiClien
   };
 }
 
+function getReplacementTimeout({ changes }: Replacement): number {
+  const recordCount = Object.values(changes).flat().length;
+  return REQUEST_TIMEOUT_MS + recordCount * REPLACEMENT_TIMEOUT_PER_RECORD_MS;
+}
+
 /** The timeout covers reading the response body too. */
 async function runWithTimeout<Result>(
   label: string,
+  timeoutMs: number,
   send: (signal: AbortSignal) => Promise<Result>
 ): Promise<Result> {
   const controller = new AbortController();
@@ -107,9 +121,9 @@ async function runWithTimeout<Result>(
   try {
     return await new Promise<Result>((resolve, reject) => {
       timer = setTimeout(() => {
-        reject(new NetworkError(`${label} timed out after ${REQUEST_TIMEOUT_MS} ms`));
+        reject(new NetworkError(`${label} timed out after ${timeoutMs} ms`));
         controller.abort();
-      }, REQUEST_TIMEOUT_MS);
+      }, timeoutMs);
       send(controller.signal).then(resolve, (cause: unknown) =>
         reject(new NetworkError(`${label} failed: ${String(cause)}`, { cause }))
       );

@@ -17,6 +17,8 @@ import { createPublicSummary } from "./publicSummary";
 /** The progress that a guest's device holds after signing in, and the records that it must upload. */
 export type Migration = CloudSnapshot & Readonly<{ unsent: SyncedChanges }>;
 
+type RequestContext = Readonly<{ api: ApiClient; token: string; now: Timestamp }>;
+
 /** A new account is empty and in its first epoch, so nothing needs downloading. */
 export function startNewAccount(local: LearnerProgress): Migration {
   return { progress: local, revision: 0, syncEpoch: 1, unsent: listRecords(local) };
@@ -38,7 +40,7 @@ export function keepCloudSide(local: LearnerProgress, cloud: CloudSnapshot): Mig
 export async function replaceCloudSide(
   local: LearnerProgress,
   cloud: CloudSnapshot,
-  { api, token, now }: { api: ApiClient; token: string; now: Timestamp }
+  { api, token, now }: RequestContext
 ): Promise<CloudSnapshot> {
   const progress = mergeChanges(local, { settings: [cloud.progress.settings.isDiscoverable] });
   // An earlier attempt whose response was lost may have raised the epoch.
@@ -50,4 +52,13 @@ export async function replaceCloudSide(
   });
   // From revision 0, the next sync adopts the stamps that the server clamped.
   return { progress, revision: 0, syncEpoch };
+}
+
+/** Uploads `cloud` again if a replacement took effect although its response was lost. */
+export async function revertReplacement(
+  cloud: CloudSnapshot,
+  context: RequestContext
+): Promise<CloudSnapshot> {
+  const { syncEpoch } = await context.api.downloadChanges(context.token, cloud.revision);
+  return syncEpoch === cloud.syncEpoch ? cloud : replaceCloudSide(cloud.progress, cloud, context);
 }

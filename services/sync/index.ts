@@ -4,6 +4,7 @@ export {
   mergeBothSides,
   type Migration,
   replaceCloudSide,
+  revertReplacement,
   startNewAccount,
 } from "./guestMigration";
 export { syncProgress } from "./syncProgress";

@@ -1,4 +1,5 @@
-import { FakeServer } from "@/dev/fakes/server";
+import { FAKE_SERVER_URL, FakeServer, fetchWithFailure } from "@/dev/fakes/server";
+import { createApiClient } from "@/services/api";
 
 import { createCredentials, createSyncDevice } from "./createSyncDevice";
 
@@ -103,6 +104,44 @@ describe("progress on both sides", () => {
     await device.requestSync();
 
     expect(device.getAccountState().status).toBe("signedIn");
+  });
+
+  test.each([
+    ["merge", 120],
+    ["cloud", 100],
+    ["device", 20],
+  ] as const)(
+    "choosing %s after the response to a replacement was lost leaves %i XP",
+    async (choice, expectedXp) => {
+      await signUpDevice(100);
+      const api = createApiClient(FAKE_SERVER_URL, (request) =>
+        fetchWithFailure(
+          request.url.endsWith("/replace") && !server.requestLog.includes("POST /sync/replace")
+            ? "lostResponse"
+            : "none",
+          request,
+          server.fetch
+        )
+      );
+      const device = await createSyncDevice({ api, getTime: () => NOW });
+      device.earnXp(20);
+      await device.signIn(credentials);
+      await expect(device.resolveConflict("device")).rejects.toMatchObject({ code: "network" });
+
+      await device.resolveConflict(choice);
+      await device.requestSync();
+
+      expect((await signInDevice()).getTotalXp()).toBe(expectedXp);
+    }
+  );
+
+  test("ignores a second choice while the first is being applied", async () => {
+    await signUpDevice(100);
+    const device = await signInDevice("Guest", 20);
+
+    await Promise.all([device.resolveConflict("merge"), device.resolveConflict("cloud")]);
+
+    expect(device.getTotalXp()).toBe(120);
   });
 
   test("a device on the replaced epoch keeps only its unsent logs", async () => {

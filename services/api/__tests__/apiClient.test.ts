@@ -1,6 +1,7 @@
 import { spawnSync } from "node:child_process";
 
 import { FakeServer } from "@/dev/fakes/server";
+import { createCard, createUpload } from "@/test/sync/records";
 
 import { createApiClient, parseReleaseApiUrl } from "..";
 
@@ -19,6 +20,17 @@ test("fails with a NetworkError when no response arrives", async () => {
   await jest.runAllTimersAsync();
 
   expect(await failure).toBe("NetworkError: GET /sync timed out after 10000 ms");
+});
+
+test("extends the timeout of a replacement by 25 ms per record", async () => {
+  jest.useFakeTimers();
+  const api = createApiClient("https://fake.invalid", () => new Promise(() => {}));
+  const replacement = createUpload({ cards: Array(7000).fill(createCard()) });
+
+  const failure = api.replaceProgress("token", replacement).catch(String);
+  await jest.runAllTimersAsync();
+
+  expect(await failure).toBe("NetworkError: POST /sync/replace timed out after 185000 ms");
 });
 
 test.each([
