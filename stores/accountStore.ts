@@ -5,7 +5,6 @@ import {
   ApiError,
   type AuthSession,
   type Credentials,
-  getErrorCode,
   type ResetConfirmation,
 } from "@/services/api";
 import {
@@ -18,6 +17,7 @@ import {
   revertReplacement,
   startNewAccount,
 } from "@/services/sync";
+import { createRevocationQueue } from "@/services/token-store/revocationQueue";
 import type { Services } from "@/services/types";
 
 import type { ProgressStore } from "./progressStore";
@@ -49,6 +49,8 @@ export type AccountState = {
   cancelConflict: () => void;
   /** Clears the progress and the queue. Works offline too. */
   signOut: () => Promise<void>;
+  /** Retries the revocation of tokens whose session ended offline. Never rejects. */
+  sendRevocations: () => Promise<void>;
   deleteAccount: () => Promise<void>;
   /** Calls `sendRequest` with the token. Rejects if the session has changed by the response. */
   sendAuthorized: <Data>(sendRequest: (token: string) => Promise<Data>) => Promise<Data>;
@@ -59,12 +61,8 @@ export type AccountStore = StoreApi<AccountState>;
 export function createAccountStore(services: Services, progressStore: ProgressStore): AccountStore {
   const { api, tokenStore, progressRepository: repository } = services;
   const { trackWrite } = progressStore.getState();
+  const { revokeToken, sendRevocations } = createRevocationQueue(api, tokenStore);
   let pendingResolution: Promise<void> | null = null;
-
-  /** Best effort: the device forgets the token either way. */
-  function revokeToken({ token }: AuthSession): void {
-    api.signOut(token).catch(getErrorCode);
-  }
 
   function hasActivity(progress: LearnerProgress): boolean {
     return summarizeProgress(progress, services.course.chapters).lastActiveAt !== null;
@@ -79,7 +77,7 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
         await tokenStore.writeSession(session);
         set({ status: "signedIn", session });
       } else {
-        revokeToken(session);
+        await revokeToken(session.token);
         throw createOwnerError(ownerId);
       }
     }
@@ -140,6 +138,7 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
       status: "loading",
       session: null,
       conflict: null,
+      sendRevocations,
 
       async restoreSession(): Promise<void> {
         const ownerId = repository.getAccount()?.userId;
@@ -178,7 +177,7 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
       cancelConflict(): void {
         const { conflict } = get();
         if (conflict && !pendingResolution) {
-          revokeToken(conflict.session);
+          void revokeToken(conflict.session.token);
           set({ conflict: null });
         }
       },
@@ -186,7 +185,7 @@ export function createAccountStore(services: Services, progressStore: ProgressSt
       async signOut(): Promise<void> {
         const { session } = get();
         if (session) {
-          revokeToken(session);
+          await revokeToken(session.token);
         }
         await clearDevice();
       },

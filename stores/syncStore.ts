@@ -23,7 +23,7 @@ export type SyncState = {
   rejectedCount: number;
   /** Resolves after a sync that started no earlier than this call. Never rejects. */
   requestSync: () => Promise<void>;
-  /** Syncs on sign-in, after a session and on reconnect, until the returned function is called. */
+  /** Syncs on launch, on sign-in, after a session and on reconnect, until the returned function is called. */
   startAutoSync: () => () => void;
 };
 
@@ -35,7 +35,7 @@ export function createSyncStore(
   accountStore: AccountStore
 ): SyncStore {
   const { api, progressRepository: repository } = services;
-  const { sendAuthorized } = accountStore.getState();
+  const { sendAuthorized, sendRevocations } = accountStore.getState();
   const isSignedIn = (): boolean => accountStore.getState().status === "signedIn";
   let lastRun = Promise.resolve();
   let isRunQueued = false;
@@ -46,6 +46,7 @@ export function createSyncStore(
     async function runSync(): Promise<void> {
       isRunQueued = false;
       clearTimeout(retryTimer);
+      void sendRevocations();
       if (!isSignedIn()) {
         return;
       }
@@ -116,7 +117,7 @@ export function createSyncStore(
             handleProgressChange(state.progress, previous.progress)
           ),
           accountStore.subscribe((state, previous) => {
-            if (state.session !== previous.session) {
+            if (state.session !== previous.session || previous.status === "loading") {
               handleSessionChange();
             }
           }),

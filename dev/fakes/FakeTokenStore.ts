@@ -3,6 +3,7 @@ import type { TokenStore } from "@/services/token-store/types";
 
 export class FakeTokenStore implements TokenStore {
   session: AuthSession | null = null;
+  pendingRevocations: string[] = [];
 
   async readSession(): Promise<AuthSession | null> {
     return this.session;
@@ -14,5 +15,13 @@ export class FakeTokenStore implements TokenStore {
 
   async deleteSession(): Promise<void> {
     this.session = null;
+  }
+
+  async readPendingRevocations(): Promise<string[]> {
+    return this.pendingRevocations;
+  }
+
+  async writePendingRevocations(tokens: string[]): Promise<void> {
+    this.pendingRevocations = tokens;
   }
 }

@@ -122,6 +122,38 @@ test("sign-out revokes only the token of the request", async () => {
   expect((await tablet.api.get("/sync")).status).toBe(200);
 });
 
+describe("token expiry", () => {
+  const ageTokens = (dayCount: number) =>
+    server.queryRows("UPDATE auth_tokens SET renewed_at = renewed_at - $1::interval", [
+      `${dayCount} days`,
+    ]);
+
+  test("refuses a token that was not used for 181 days", async () => {
+    const user = await server.createUser();
+    await ageTokens(181);
+
+    expect((await user.api.get("/sync")).status).toBe(401);
+  });
+
+  test("renews a token on use", async () => {
+    const user = await server.createUser();
+    await ageTokens(179);
+    await user.download();
+    await ageTokens(179);
+
+    expect((await user.api.get("/sync")).status).toBe(200);
+  });
+
+  test("deletes a user's expired tokens on sign-in", async () => {
+    await signUp();
+    await ageTokens(181);
+
+    await signIn();
+
+    expect(await server.queryRows("TABLE auth_tokens")).toHaveLength(1);
+  });
+});
+
 describe("deletion", () => {
   test("invalidates the token and the credentials", async () => {
     const user = server.createClient((await signUp()).body);

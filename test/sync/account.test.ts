@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { FAKE_SERVER_URL, FakeServer, fetchWithFailure } from "@/dev/fakes/server";
 import { createApiClient } from "@/services/api";
 
@@ -224,5 +226,40 @@ describe("ownership", () => {
     await expect(device.deleteAccount()).rejects.toMatchObject({ code: "unavailable" });
 
     expect([device.getAccountState().status, device.getTotalXp()]).toEqual(["signedIn", 30]);
+  });
+});
+
+describe("revocation after an offline sign-out", () => {
+  async function signOutOffline() {
+    const device = await signUpDevice(30);
+    server.failureMode = "offline";
+    await device.signOut();
+    await setImmediate();
+    server.failureMode = "none";
+    return device;
+  }
+
+  test("is sent on reconnect, also after a relaunch", async () => {
+    const device = await (await signOutOffline()).relaunch();
+    device.startAutoSync();
+    expect(server.users[0].tokens.size).toBe(1);
+
+    device.networkMonitor.emitConnect();
+    await setImmediate();
+
+    expect(server.users[0].tokens.size).toBe(0);
+  });
+
+  test.each([
+    ["none", 0],
+    ["unauthorized", 0],
+    ["serverError", 1],
+  ])("with the failure mode %s leaves %i pending", async (failureMode, pendingCount) => {
+    const device = await signOutOffline();
+    server.failureMode = failureMode;
+
+    await device.sendRevocations();
+
+    expect(device.tokenStore.pendingRevocations).toHaveLength(pendingCount);
   });
 });

@@ -42,6 +42,7 @@ export const authTokens = pgTable(
     tokenHash: text().primaryKey(),
     userId: defineUserReference(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    renewedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)]
 );

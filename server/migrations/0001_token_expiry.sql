@@ -1,0 +1,1 @@
+ALTER TABLE "auth_tokens" ADD COLUMN "renewed_at" timestamp with time zone DEFAULT now() NOT NULL;
