@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { TextButton } from "@/components/button";
+import { IconButton } from "@/components/button";
 import { Card } from "@/components/card";
 import { Text } from "@/components/text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
@@ -30,7 +30,12 @@ export function SaveErrorBanner(): ReactNode {
       <Text role="alert" variant="footnote" style={styles.message}>
         {t("common.saveError")}
       </Text>
-      <TextButton label={t("common.retry")} color="incorrect" onPress={() => void retrySave()} />
+      <IconButton
+        icon="repeat"
+        label={t("common.retry")}
+        color="incorrect"
+        onPress={() => void retrySave()}
+      />
     </Card>
   );
 }

@@ -18,7 +18,9 @@ export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactN
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const rowLabels: Partial<Record<Tag, string>> = t("grammar.rowLabels", { returnObjects: true });
+  const shortLabels: Partial<Record<Tag, string>> = t("grammar.shortLabels", {
+    returnObjects: true,
+  });
   const headerStyle = [styles.cell, { height: ROW_HEIGHT * fontScale }];
   const cellStyle = [headerStyle, { borderTopWidth: 1, borderColor: colors.divider }];
 
@@ -36,7 +38,7 @@ export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactN
             <Text variant="footnote" color="textMuted" aria-hidden>
               {tags.length === 0
                 ? t("grammar.positive")
-                : (rowLabels[tags[0]] ?? formatTags(tags, i18n))}
+                : (shortLabels[tags[0]] ?? formatTags(tags, i18n))}
             </Text>
           </View>
         ))}
@@ -46,7 +48,8 @@ export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactN
           {columnTags.length > 0 && (
             <View style={headerStyle}>
               <Text variant="overline" color="textMuted">
-                {t(`grammar.tags.${columnTags[columnIndex]}`)}
+                {shortLabels[columnTags[columnIndex]] ??
+                  t(`grammar.tags.${columnTags[columnIndex]}`)}
               </Text>
             </View>
           )}

@@ -36,7 +36,7 @@ export function DueCard({ dueCards, target, pose }: DueCardProps): ReactNode {
           </Text>
           <Text variant="headline">{t("review.dueToday")}</Text>
           <Text variant="callout" color="textMuted">
-            {skillCounts.join(" · ")}
+            {skillCounts.join(", ")}
           </Text>
         </View>
         <LearnerMascot pose={pose} size={132} />

@@ -1,6 +1,6 @@
 export const about = {
   title: "Über Passus",
-  tagline: "Latein, Schritt für Schritt · Version {{version}}",
+  tagline: "Latein, Schritt für Schritt\nVersion {{version}}",
   course: {
     title: "So ist der Kurs entstanden",
     paragraphs: [

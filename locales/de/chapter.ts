@@ -1,5 +1,5 @@
 export const chapter = {
-  unlockGoal: "Bei {{pct}}\u00A0% öffnet sich Kapitel {{chapterId}}",
+  unlockGoal: "Bei {{pct}}\u00A0% öffnet sich Kapitel\u00A0{{chapterId}}",
   mastered: "Gemeistert. Kapitel {{chapterId}} ist offen.",
   grammar: "Grammatik",
   examples: "Beispiele",

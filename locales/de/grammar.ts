@@ -35,7 +35,10 @@ export const grammar = {
     comparative: "Komparativ",
     superlative: "Superlativ",
   },
-  rowLabels: {
+  shortLabels: {
+    masculine: "mask.",
+    feminine: "fem.",
+    neuter: "neutr.",
     nominative: "Nom.",
     genitive: "Gen.",
     dative: "Dat.",
@@ -47,6 +50,7 @@ export const grammar = {
     second: "2. P.",
     third: "3. P.",
   },
+  nonIndicativeFuture: "Futur",
   positive: "Positiv",
   partsOfSpeech: {
     noun: "Substantiv",
@@ -81,7 +85,7 @@ export const grammar = {
     subject: "Subjekt",
     predicate: "Prädikat",
     object: "Akkusativobjekt",
-    dativeObject: "Dativobjekt",
+    dativeObject: "Satzglied im Dativ",
     predicateNoun: "Prädikatsnomen",
     adverbial: "Adverbiale",
     attribute: "Attribut",

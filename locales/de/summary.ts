@@ -1,6 +1,6 @@
 export const summary = {
   score: "{{correct}} von {{total}} richtig",
-  goalReached: "Tagesziel erreicht",
+  goalReached: "Tagesziel\u00A0erreicht",
   xp: "XP",
   bones: "Knochen",
   streak: "Serie",

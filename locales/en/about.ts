@@ -1,6 +1,6 @@
 export const about = {
   title: "About Passus",
-  tagline: "Latin, step by step · Version {{version}}",
+  tagline: "Latin, step by step\nVersion {{version}}",
   course: {
     title: "How the course was made",
     paragraphs: [

@@ -35,7 +35,10 @@ export const grammar = {
     comparative: "comparative",
     superlative: "superlative",
   },
-  rowLabels: {
+  shortLabels: {
+    masculine: "masc.",
+    feminine: "fem.",
+    neuter: "neut.",
     nominative: "Nom.",
     genitive: "Gen.",
     dative: "Dat.",
@@ -47,6 +50,7 @@ export const grammar = {
     second: "2nd",
     third: "3rd",
   },
+  nonIndicativeFuture: "future",
   positive: "positive",
   partsOfSpeech: {
     noun: "noun",
@@ -81,7 +85,7 @@ export const grammar = {
     subject: "subject",
     predicate: "verb",
     object: "direct object",
-    dativeObject: "dative object",
+    dativeObject: "dative phrase",
     predicateNoun: "complement",
     adverbial: "adverbial",
     attribute: "attribute",

@@ -6,15 +6,16 @@ import { LEARNING_STATES } from "./learningStates";
 import { TAB_STATES } from "./tabStates";
 
 const STATES = { ...TAB_STATES, ...LEARNING_STATES, ...ACCOUNT_STATES };
+// The smaller one comes first, because what is scrolled into its view stays visible in the larger.
 const VIEWPORTS = [
-  { width: 390, height: 844 },
   { width: 320, height: 640 },
+  { width: 390, height: 844 },
 ];
 const LAYOUT_DELAY_MS = 450;
 
 for (const language of ["en", "de"] as const) {
   test.describe(language, () => {
-    test.use({ locale: language });
+    test.use({ locale: language, viewport: VIEWPORTS[0] });
 
     for (const [name, [url, reachState]] of Object.entries(STATES)) {
       test(`renders ${name} without an error`, async ({ page }) => {
