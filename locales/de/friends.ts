@@ -28,6 +28,6 @@ export const friends = {
   },
   noMatch: {
     title: "Ich finde keine Spur",
-    message: "Kein Spitzname beginnt mit „{{name}}“. Frag am besten nach der genauen Schreibweise.",
+    message: "Kein Spitzname enthält „{{name}}“. Frag am besten nach der genauen Schreibweise.",
   },
 };

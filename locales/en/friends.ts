@@ -26,6 +26,6 @@ export const friends = {
   },
   noMatch: {
     title: "I found no trail",
-    message: "No nickname starts with “{{name}}”. Check the spelling with your friend.",
+    message: "No nickname contains “{{name}}”. Check the spelling with your friend.",
   },
 };

@@ -30,6 +30,43 @@ describe("search", () => {
     expect(await (await server.createUser()).searchNames(name)).toEqual(expected);
   });
 
+  test.each([
+    ["lupa", "die_lupa"],
+    ["lupa", "xXLupaXx"],
+    ["lupa", "lupa-lupa"],
+    ["an", "Banana"],
+    ["die  lupa", "die_lupa"],
+    ["cornelia", "Cornēlia"],
+    ["nēlia", "Cornelia"],
+    ["grosse", "Max der Große"],
+    ["o’brien", "O'Brien"],
+  ])("for %j finds %j once", async (query, displayName) => {
+    await server.createUser(displayName);
+
+    expect(await (await server.createUser()).searchNames(query)).toEqual([displayName]);
+  });
+
+  test("requires every word", async () => {
+    await Promise.all(["Anna B", "Anna K", "Hanna K"].map(server.createUser));
+
+    expect(await (await server.createUser()).searchNames("anna b")).toEqual(["Anna B"]);
+  });
+
+  test("lists the names that start with the text first", async () => {
+    await Promise.all(["die_lupa", "lupa09"].map(server.createUser));
+
+    expect(await (await server.createUser()).searchNames("lupa")).toEqual(["lupa09", "die_lupa"]);
+  });
+
+  test.each([
+    ["renamed", createSetting("displayName", "Flavia", NOW)],
+    ["hidden", createSetting("isDiscoverable", false)],
+  ])("does not find a %s learner by a part of the name", async (_title, setting) => {
+    await (await server.createUser("die_lupa")).upload({ settings: [setting] });
+
+    expect(await (await server.createUser()).searchNames("lupa")).toEqual([]);
+  });
+
   test("omits the searching user", async () => {
     expect(await (await server.createUser("Flavia")).searchNames("Flavia")).toEqual([]);
   });

@@ -66,7 +66,7 @@ test("sends one search for quickly typed letters", async () => {
   await searchName("Hannibal");
 
   expect(device.server.requestLog).toEqual(["GET /users"]);
-  expect(screen.getByText(/No nickname starts with “Hannibal”/)).toBeOnTheScreen();
+  expect(screen.getByText(/No nickname contains “Hannibal”/)).toBeOnTheScreen();
 });
 
 test("shows the cached list marked offline", async () => {

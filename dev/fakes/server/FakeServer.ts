@@ -166,9 +166,12 @@ export class FakeServer {
     if (name.length < MIN_SEARCH_LENGTH || name.length > MAX_SEARCH_LENGTH) {
       throw new ApiError("invalid_request", `name has ${name.length} characters`);
     }
+    const terms = normalizeName(name).split(/\s+/);
+    const getMatchIndex = ({ displayName }: Learner, term = terms[0]): number =>
+      normalizeName(displayName).indexOf(term);
     return this.listVisibleLearners(viewer)
-      .filter(({ displayName }) => normalizeName(displayName).startsWith(normalizeName(name)))
-      .sort((a, b) => a.displayName.localeCompare(b.displayName))
+      .filter((learner) => terms.every((term) => getMatchIndex(learner, term) >= 0))
+      .sort((a, b) => getMatchIndex(a) - getMatchIndex(b))
       .slice(0, MAX_SEARCH_RESULTS);
   }
 
@@ -219,8 +222,5 @@ function parsePassword(password: string): string {
 }
 
 function normalizeName(name: string): string {
-  return name
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "");
+  return name.normalize("NFKD").toLowerCase().replace(/\p{M}/gu, "").replace(/ß/g, "ss");
 }

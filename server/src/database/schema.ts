@@ -86,6 +86,16 @@ export const profiles = pgTable(
   ]
 );
 
+/** Every proper suffix of `searchName`, so that a substring search is an index range scan. */
+export const nameSuffixes = pgTable(
+  "name_suffixes",
+  { userId: defineUserReference(), suffix: text().notNull() },
+  (table) => [
+    index().on(table.userId),
+    index("name_suffixes_search_index").on(sql`suffix COLLATE "C"`, table.userId),
+  ]
+);
+
 /** A table of synced records. `record` holds the wire format. */
 const defineRecordTable = (name: string): PgTable =>
   pgTable(

@@ -1,39 +1,19 @@
-import { and, eq, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 
 import { requireUserRow } from "../accounts/tokens.ts";
 import type { Context } from "../context.ts";
 import { type Database, runTransaction } from "../database/connection.ts";
 import { follows, leagueMembers, profiles, users } from "../database/schema.ts";
 import { ApiError } from "../http/errors.ts";
-import { getWeekStart } from "../leagues/rules.ts";
-import { convertToLearner, type Learner, LEARNER_COLUMNS, normalizeName } from "./learners.ts";
+import {
+  convertToLearner,
+  type Learner,
+  LEARNER_COLUMNS,
+  matchCurrentMembership,
+  matchVisibleProfile,
+} from "./learners.ts";
 
-const MAX_SEARCH_RESULTS = 20;
 const MAX_FOLLOWS = 200;
-
-/** The expression of `profiles_search_index`. */
-const SEARCH_KEY = sql`${profiles.searchName} COLLATE "C"`;
-
-/** Matches a prefix. `starts_with` has no wildcards, so "%" and "_" are text. */
-export async function searchLearners(
-  { database, getNow }: Context,
-  userId: string,
-  name: string
-): Promise<Learner[]> {
-  const prefix = normalizeName(name);
-  if (prefix === "") {
-    return [];
-  }
-  const now = getNow();
-  const rows = await database
-    .select(LEARNER_COLUMNS)
-    .from(profiles)
-    .leftJoin(leagueMembers, matchCurrentMembership(now))
-    .where(and(matchVisibleProfile(userId), sql`starts_with(${SEARCH_KEY}, ${prefix})`))
-    .orderBy(SEARCH_KEY, profiles.userId)
-    .limit(MAX_SEARCH_RESULTS);
-  return rows.map((row) => convertToLearner(row, now));
-}
 
 export async function listFriends(
   { database, getNow }: Context,
@@ -46,7 +26,7 @@ export async function listFriends(
     .innerJoin(profiles, eq(profiles.userId, follows.followeeId))
     .leftJoin(leagueMembers, matchCurrentMembership(now))
     .where(and(eq(follows.followerId, userId), matchVisibleProfile(userId)))
-    .orderBy(sql`${leagueMembers.weeklyXp} DESC NULLS LAST`, SEARCH_KEY, profiles.userId);
+    .orderBy(sql`${leagueMembers.weeklyXp} DESC NULLS LAST`, profiles.searchName, profiles.userId);
   return rows.map((row) => convertToLearner(row, now));
 }
 
@@ -92,15 +72,4 @@ export async function unfollowLearner(
   await database
     .delete(follows)
     .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
-}
-
-function matchVisibleProfile(viewerId: string): SQL | undefined {
-  return and(sql`${profiles.isDiscoverable}`, ne(profiles.userId, viewerId));
-}
-
-function matchCurrentMembership(now: number): SQL | undefined {
-  return and(
-    eq(leagueMembers.userId, profiles.userId),
-    eq(leagueMembers.weekStart, getWeekStart(now))
-  );
 }

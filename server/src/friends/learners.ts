@@ -1,6 +1,8 @@
+import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { leagueMembers, profiles } from "../database/schema.ts";
+import { getWeekStart } from "../leagues/rules.ts";
 import { type ProgressSummary, rankSchema } from "../sync/schemas.ts";
 
 export const learnerSchema = z
@@ -43,11 +45,13 @@ export function convertToLearner(
   };
 }
 
-/** Folds case and diacritics, so that "cornelia" finds "Cornēlia". */
-export function normalizeName(name: string): string {
-  return name
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cc}]/gu, "")
-    .trim();
+export function matchVisibleProfile(viewerId: string): SQL | undefined {
+  return and(sql`${profiles.isDiscoverable}`, ne(profiles.userId, viewerId));
+}
+
+export function matchCurrentMembership(now: number): SQL | undefined {
+  return and(
+    eq(leagueMembers.userId, profiles.userId),
+    eq(leagueMembers.weekStart, getWeekStart(now))
+  );
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { defineRoute, type Route } from "../http/route.ts";
-import { followLearner, listFriends, searchLearners, unfollowLearner } from "./friends.ts";
+import { followLearner, listFriends, unfollowLearner } from "./friends.ts";
 import { learnerSchema } from "./learners.ts";
+import { searchLearners } from "./search.ts";
 
 const followeeSchema = z.object({ userId: z.uuid() });
 
@@ -11,7 +12,7 @@ export const friendRoutes: readonly Route[] = [
     {
       method: "get",
       path: "/users",
-      summary: "Find learners whose display name starts with a text",
+      summary: "Find learners whose display name contains every word of a text",
       input: z.object({ name: z.string().trim().min(2).max(40) }),
       output: z.object({ users: z.array(learnerSchema) }),
       errors: ["rate_limited"],

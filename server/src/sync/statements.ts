@@ -89,6 +89,4 @@ export const START_EPOCH_SQL = `
     (collection) =>
       `deleted_${collection} AS (DELETE FROM ${STORAGE[collection].table} WHERE user_id = $1)`
   ).join(", ")}
-  UPDATE profiles SET sync_epoch = sync_epoch + 1, summary = $2,
-    display_name = DEFAULT, search_name = DEFAULT, is_discoverable = DEFAULT
-  WHERE user_id = $1`;
+  UPDATE profiles SET sync_epoch = sync_epoch + 1, summary = $2 WHERE user_id = $1`;

@@ -1,10 +1,7 @@
-import { eq } from "drizzle-orm";
-
 import { requireUserRow } from "../accounts/tokens.ts";
 import type { Context } from "../context.ts";
 import { runTransaction, type Transaction } from "../database/connection.ts";
-import { profiles } from "../database/schema.ts";
-import { normalizeName } from "../friends/learners.ts";
+import { resetPublicSettings, updatePublicSettings } from "../friends/publicSettings.ts";
 import { ApiError } from "../http/errors.ts";
 import { addWeeklyXp, resetWeeklyXp } from "../leagues/weeklyXp.ts";
 import {
@@ -76,6 +73,7 @@ export async function replaceProgress(
     const upload = { ...replacement, cursor: 0 };
     const reservation = await reserveRevisions(transaction, userId, upload, now);
     await transaction.$client.query(START_EPOCH_SQL, [userId, replacement.summary]);
+    await resetPublicSettings(transaction, userId);
     const { logs } = await storeChanges(transaction, userId, changes, reservation);
     await resetWeeklyXp(transaction, userId, now);
     await addWeeklyXp(transaction, userId, logs, now);
@@ -117,26 +115,4 @@ async function storeChanges(
   const winners = groupRecordRows(rows);
   await updatePublicSettings(transaction, userId, winners.settings);
   return winners;
-}
-
-/** Copies the settings that other learners' queries read into the profile row. */
-async function updatePublicSettings(
-  transaction: Transaction,
-  userId: string,
-  settings: Changes["settings"]
-): Promise<void> {
-  const columns: Partial<typeof profiles.$inferInsert> = {};
-  for (const { key, value } of settings) {
-    if (key === "isDiscoverable") {
-      columns.isDiscoverable = value;
-    }
-    if (key === "displayName") {
-      columns.displayName = value;
-      columns.searchName = normalizeName(value);
-    }
-  }
-  if (Object.keys(columns).length === 0) {
-    return;
-  }
-  await transaction.update(profiles).set(columns).where(eq(profiles.userId, userId));
 }
