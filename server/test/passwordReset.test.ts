@@ -34,6 +34,13 @@ test("revokes earlier tokens and issues a new one", async () => {
   expect((await server.createClient(body).api.get("/sync")).status).toBe(200);
 });
 
+test("mails the code to an internationalized domain", async () => {
+  const email = "anna@müller.example";
+  await server.api.post("/auth/signup").send({ email, password }).expect(200);
+
+  expect(await requestCode(email)).toHaveLength(8);
+});
+
 test("writes the mail in the requested language", async () => {
   const { email } = await server.createUser();
 

@@ -66,6 +66,7 @@ describe.each(SERVERS)("%s", (_name, startServer) => {
 
   test.each([
     [{ email: "flavia@" }, "invalid_email"],
+    [{ email: "anna@müller.example" }, "ok"],
     [{ password: "x".repeat(MIN_PASSWORD_LENGTH - 1) }, "invalid_password"],
     [{ password: "x".repeat(MIN_PASSWORD_LENGTH) }, "ok"],
     [{ password: "x".repeat(MAX_PASSWORD_LENGTH) }, "ok"],

@@ -4,7 +4,16 @@ import { languageSchema } from "../sync/records.ts";
 
 export const RESET_CODE_LENGTH = 8;
 
-const emailSchema = z.string().trim().toLowerCase().max(254, { abort: true }).check(z.email());
+/** zod's default pattern refuses internationalized domains such as "müller.de". */
+const EMAIL_PATTERN = /^[\w'+-]+(\.[\w'+-]+)*@([\p{L}\d][\p{L}\d-]*\.)+\p{L}{2,}$/u;
+
+const emailSchema = z
+  .string()
+  .normalize()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .check(z.email({ pattern: EMAIL_PATTERN }));
 
 export const signUpSchema = z.object({ email: emailSchema, password: z.string().min(8).max(128) });
 
