@@ -33,7 +33,7 @@ export const League = withLazyMount(function League(): ReactNode {
         <ResourceView resource={resource}>
           {(league) => (
             <>
-              <LeagueHeader league={league} />
+              <LeagueHeader league={league} onWeekEnded={resource.refreshData} />
               {league.lastWeek && <LastWeekResult result={league.lastWeek} />}
               {league.members.length > 0 ? (
                 <Ranking league={league} />

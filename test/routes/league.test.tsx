@@ -59,14 +59,28 @@ test("offers Retry when nothing is cached", async () => {
   expect(screen.getByText("Aurelia")).toBeOnTheScreen();
 });
 
-test("syncs and refreshes on return to the foreground", async () => {
-  const addListener = jest.mocked(AppState).addEventListener.mockClear();
+test("loads the new week when the week ends while the screen is open", async () => {
   const device = await createAccountDevice();
   await renderApp(device, "/league");
   device.server.requestLog.length = 0;
 
-  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener("active")));
-  await advanceTimers();
+  device.time = Date.parse("2027-03-15T00:00:00Z");
+  await advanceTimers(60_000);
 
-  expect(device.server.requestLog).toEqual(["GET /sync", "GET /league"]);
+  expect(device.server.requestLog).toEqual(["GET /league"]);
 });
+
+test.each(["active", "background"] as const)(
+  "syncs and refreshes when the app state becomes %s",
+  async (status) => {
+    const addListener = jest.mocked(AppState).addEventListener.mockClear();
+    const device = await createAccountDevice();
+    await renderApp(device, "/league");
+    device.server.requestLog.length = 0;
+
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener(status)));
+    await advanceTimers();
+
+    expect(device.server.requestLog).toEqual(["GET /sync", "GET /league"]);
+  }
+);
