@@ -23,7 +23,13 @@ export function getTagLabels(tags: readonly Tag[], { t, language }: i18n): strin
   const order: Tag[] = isFinite
     ? [...PERSONS, ...NUMBERS, ...verbTags, ...GENDERS]
     : [...verbTags, "adverb", ...DEGREES, ...CASES, ...NUMBERS, ...GENDERS];
-  return order.filter((tag) => tags.includes(tag)).map((tag) => t(`grammar.tags.${tag}`));
+  // German says "Futur I" only in the indicative, where there is a "Futur II".
+  const isIndicative = !MOODS.some((mood) => mood !== "indicative" && tags.includes(mood));
+  return order
+    .filter((tag) => tags.includes(tag))
+    .map((tag) =>
+      t(tag === "future" && !isIndicative ? "grammar.nonIndicativeFuture" : `grammar.tags.${tag}`)
+    );
 }
 
 export function formatTags(tags: readonly Tag[], translator: i18n): string {

@@ -1,10 +1,10 @@
 import type { i18n, TFunction } from "i18next";
 
 import type { Diagnosis, DiffSegment, PhraseAnalysis, SplitForm } from "@/domain/exercises";
-import type { InflectionClass, Tag } from "@/domain/latin";
-import { formatTags } from "@/locales/formatTags";
+import { DEGREES, type InflectionClass, type Tag } from "@/domain/latin";
+import { formatTags, getTagLabels } from "@/locales/formatTags";
 
-/** A form with more tags than this, such as a finite verb, is described by its differing tags only. */
+/** If either of two forms has more tags than this, only their differing tags are named. */
 const MAX_FULL_TAG_COUNT = 3;
 
 /** Returns text for `RichText`. */
@@ -43,6 +43,8 @@ export function formatDiagnosis(diagnosis: Diagnosis, translator: i18n): string 
       });
     case "wrongElement":
       return formatPhraseAnalysis(diagnosis.phrase, translator);
+    case "wrongConstruction":
+      return t(`exercise.diagnoses.construction.${diagnosis.clauseKind}`, diagnosis);
     case "wrongTile":
       return t(
         diagnosis.expected ? "exercise.diagnoses.replaceTile" : "exercise.diagnoses.wrongTile",
@@ -65,16 +67,30 @@ function formatContrastingTags(
   otherTags: readonly Tag[],
   translator: i18n
 ): string {
+  const isShortened = Math.max(tags.length, otherTags.length) > MAX_FULL_TAG_COUNT;
   const differingTags = tags.filter((tag) => !otherTags.includes(tag));
-  return formatTags(
-    tags.length > MAX_FULL_TAG_COUNT && differingTags.length > 0 ? differingTags : tags,
-    translator
-  );
+  // The positive degree has no tag.
+  const degreeLabels =
+    hasDegree(otherTags) && !hasDegree(tags) ? [translator.t("grammar.positive")] : [];
+  const hasContrast = differingTags.length + degreeLabels.length > 0;
+  return [
+    ...degreeLabels,
+    ...getTagLabels(isShortened && hasContrast ? differingTags : tags, translator),
+  ].join(" ");
 }
 
-function appendEnding(sentence: string, { stem, ending }: SplitForm, t: TFunction): string {
-  return stem && ending
-    ? `${sentence} ${t("exercise.diagnoses.expectedEnding", { ending })}`
+function hasDegree(tags: readonly Tag[]): boolean {
+  return DEGREES.some((degree) => tags.includes(degree));
+}
+
+/** False for a form that is learnt whole, and for a compound form such as vict-us es. */
+function hasSimpleEnding({ stem, ending }: SplitForm): boolean {
+  return stem !== "" && ending !== "" && !ending.includes(" ");
+}
+
+function appendEnding(sentence: string, form: SplitForm, t: TFunction): string {
+  return hasSimpleEnding(form)
+    ? `${sentence} ${t("exercise.diagnoses.expectedEnding", form)}`
     : sentence;
 }
 
@@ -109,7 +125,7 @@ function formatPhraseAnalysis(
     ending: head.ending,
     tags: formatTags(tags, translator),
   };
-  return `${role} ${t(head.stem && head.ending ? "exercise.diagnoses.decidingEnding" : "exercise.diagnoses.decidingForm", values)}`;
+  return `${role} ${t(hasSimpleEnding(head) ? "exercise.diagnoses.decidingEnding" : "exercise.diagnoses.decidingForm", values)}`;
 }
 
 function formatDiff(segments: readonly DiffSegment[]): string {

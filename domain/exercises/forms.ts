@@ -1,5 +1,13 @@
 import type { Word } from "@/domain/course";
-import { findForm, findForms, type Form, matchesForm, stripMacra, type Tag } from "@/domain/latin";
+import {
+  findForm,
+  findForms,
+  type Form,
+  getInflectionClass,
+  matchesForm,
+  stripMacra,
+  type Tag,
+} from "@/domain/latin";
 
 import type { SplitForm } from "./types";
 
@@ -17,10 +25,16 @@ export function matchesCell(text: string, word: Word, tags: readonly Tag[]): boo
   return findForms(word, tags).some((form) => matchesForm(text, form));
 }
 
-/** A form whose stem has no vowel (h-oc, qu-em, s-unt) is learnt whole and gets no ending. */
-export function splitForm({ stem, ending }: Form): SplitForm {
+/** Their forms end in a form of esse (pos-sum) or in a fixed suffix (utr-āque), not in an ending. */
+const UNSPLIT_CLASS_PATTERN =
+  /esse|posse|^irregular-(idem|uterque|quidam|quis.+|quicumque|quivis)$/;
+
+/** A form whose stem has no vowel (h-oc, qu-em) is learnt whole and gets no ending. */
+export function splitForm(word: Word, { stem, ending }: Form): SplitForm {
   const hasVowel = /[aeiouy]/i.test(stripMacra(stem).replace("qu", ""));
-  return hasVowel ? { stem, ending } : { stem: stem + ending, ending: "" };
+  return hasVowel && !UNSPLIT_CLASS_PATTERN.test(getInflectionClass(word))
+    ? { stem, ending }
+    : { stem: stem + ending, ending: "" };
 }
 
 /** Counts the tags that only one of the two lists has. */

@@ -155,10 +155,12 @@ export type IdentifyElementItem = ItemBase &
     phrase: PhraseAnalysis;
   }>;
 
+type ConstructionKind = Extract<ClauseKind, "accusativeWithInfinitive" | "ablativeAbsolute">;
+
 /** `clauseKind` is null when the sentence has a single clause. */
 export type ElementQuery =
   | { kind: "element"; element: SentenceElement; clauseKind: ClauseKind | null }
-  | { kind: "construction"; clauseKind: "accusativeWithInfinitive" | "ablativeAbsolute" };
+  | { kind: "construction"; clauseKind: ConstructionKind };
 
 /** Asks which words of `sentence` match `query`. */
 export type FindElementItem = ItemBase &
@@ -197,7 +199,7 @@ export type AnswerCheck = Readonly<{ isCorrect: boolean; note: AnswerNote | null
 
 export type DiffSegment = Readonly<{ text: string; isDifferent: boolean }>;
 
-export type OrderRule = "clauseContiguity" | "postpositive" | "leading";
+export type OrderRule = "clauseContiguity" | "postpositive" | "leading" | "correlative";
 
 export type Diagnosis =
   /** `givenTags` and `expectedTags` are complete; the tags that only one of them has differ. */
@@ -219,6 +221,8 @@ export type Diagnosis =
   /** The answer is a form or a meaning of `word`. */
   | { kind: "differentWord"; word: WordSummary }
   | { kind: "wrongElement"; phrase: PhraseAnalysis }
+  /** `text` is the requested construction. */
+  | { kind: "wrongConstruction"; clauseKind: ConstructionKind; text: string }
   /** `expected` is the similar tile that was left out, if there is one. */
   | { kind: "wrongTile"; text: string; expected: string | null }
   | { kind: "missingTiles"; texts: readonly string[] }

@@ -27,7 +27,7 @@ export const exercise = {
     subject: "Finde das Subjekt",
     predicate: "Finde das Prädikat",
     object: "Finde das Akkusativobjekt",
-    dativeObject: "Finde das Dativobjekt",
+    dativeObject: "Finde den Dativ",
     predicateNoun: "Finde das Prädikatsnomen",
     adverbial: "Finde das Adverbiale",
     attribute: "Finde das Attribut",
@@ -60,7 +60,7 @@ export const exercise = {
     letterCount_other: "Es hat nur {{count}} Buchstaben.",
     spelling: "Das Wort heißt **{{lemma}}**.",
     modelForm: "Bei *{{lemma}}* lautet diese Form {{form}}.",
-    wordAnalysis: "*{{text}}* ist **{{tags}}**.",
+    wordAnalysis: "Lies *{{text}}* hier als **{{tags}}**.",
     expectedTags: "Suche diese Form: **{{tags}}**.",
   },
   notes: {
@@ -79,6 +79,12 @@ export const exercise = {
     element: "*{{text}}* ist {{clause}} **{{element}}**.",
     decidingEnding: "Achte auf die Endung **-{{ending}}**: *{{word}}* ist hier {{tags}}.",
     decidingForm: "*{{word}}* ist hier {{tags}}.",
+    construction: {
+      accusativeWithInfinitive:
+        "Der AcI ist **{{text}}**: Der Akkusativ ist sein Subjekt, der Infinitiv sein Prädikat.",
+      ablativeAbsolute:
+        "Der Ablativus absolutus ist **{{text}}**: Beide Teile stehen im Ablativ und gehören zusammen.",
+    },
     wrongTile: "**{{text}}** gehört nicht in diesen Satz.",
     replaceTile: "*{{text}}* passt hier nicht. Es muss **{{expected}}** heißen.",
     missingTiles: "Da fehlt noch etwas: **{{texts}}**.",
@@ -87,6 +93,8 @@ export const exercise = {
         "Die Bausteine stimmen! Aber was zu einem Teilsatz gehört, muss zusammenbleiben.",
       postpositive:
         "Die Bausteine stimmen! Aber Wörter wie *enim* und *autem* stehen nie am Anfang.",
+      correlative:
+        "Die Bausteine stimmen! Aber dieser Nebensatz steht hinter dem Wort, das ihn ankündigt, etwa *tam* oder *aliter*.",
       leading:
         "Die Bausteine stimmen! Aber Konjunktion, Relativpronomen und Fragewort leiten ihren Satz ein.",
     },

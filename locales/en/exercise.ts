@@ -27,7 +27,7 @@ export const exercise = {
     subject: "Find the subject",
     predicate: "Find the verb",
     object: "Find the direct object",
-    dativeObject: "Find the dative object",
+    dativeObject: "Find the dative",
     predicateNoun: "Find the complement",
     adverbial: "Find the adverbial",
     attribute: "Find the attribute",
@@ -59,7 +59,7 @@ export const exercise = {
     letterCount_other: "It has just {{count}} letters.",
     spelling: "The word is **{{lemma}}**.",
     modelForm: "For *{{lemma}}*, this form is {{form}}.",
-    wordAnalysis: "*{{text}}* is **{{tags}}**.",
+    wordAnalysis: "Read *{{text}}* here as **{{tags}}**.",
     expectedTags: "Look for this form: **{{tags}}**.",
   },
   notes: {
@@ -78,12 +78,19 @@ export const exercise = {
     element: "*{{text}}* is the **{{element}}** {{clause}}.",
     decidingEnding: "Look at the ending **-{{ending}}**: here *{{word}}* is {{tags}}.",
     decidingForm: "Here *{{word}}* is {{tags}}.",
+    construction: {
+      accusativeWithInfinitive:
+        "It is **{{text}}**: the accusative is its subject, and the infinitive is its verb.",
+      ablativeAbsolute: "It is **{{text}}**: both parts are in the ablative and belong together.",
+    },
     wrongTile: "**{{text}}** doesn’t belong in this sentence.",
     replaceTile: "*{{text}}* doesn’t fit here. It has to be **{{expected}}**.",
     missingTiles: "Something is still missing: **{{texts}}**.",
     wordOrder: {
       clauseContiguity: "The right tiles! But the parts of a clause have to stay together.",
       postpositive: "The right tiles! But words like *enim* and *autem* never come first.",
+      correlative:
+        "The right tiles! But this clause comes after the word that signals it, such as *tam* or *aliter*.",
       leading: "The right tiles! But a conjunction, relative or question word opens its clause.",
     },
     unrecognized: "You wrote ‘{{given}}’. Compare it with ‘{{expected}}’.",

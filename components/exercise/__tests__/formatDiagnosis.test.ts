@@ -45,3 +45,31 @@ test("names no declension when both classes belong to the same one", () => {
     "Other words take **-um**, but this one doesn’t. Here the ending is **-ium**."
   );
 });
+
+test("contrasts the positive with the comparative", () => {
+  const diagnosis = {
+    kind: "otherForm",
+    given: "viridēs",
+    givenTags: ["accusative", "plural", "masculine"],
+    expected: { stem: "virid", ending: "iōrēs" },
+    expectedTags: ["comparative", "accusative", "plural", "masculine"],
+  };
+
+  expect(formatDiagnosis(diagnosis, de)).toBe(
+    "*viridēs* gibt es, aber das ist **Positiv**. Wir brauchen **Komparativ**. Die Endung lautet hier **-iōrēs**."
+  );
+});
+
+test("names no ending for a compound form", () => {
+  const diagnosis = {
+    kind: "otherForm",
+    given: "vīcistī",
+    givenTags: ["perfect", "active", "second", "singular"],
+    expected: { stem: "vict", ending: "us es" },
+    expectedTags: ["perfect", "passive", "second", "singular"],
+  };
+
+  expect(formatDiagnosis(diagnosis, en)).toBe(
+    "*vīcistī* is a real form, but it is **active**. We need **passive**."
+  );
+});

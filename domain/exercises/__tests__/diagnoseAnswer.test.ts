@@ -108,3 +108,23 @@ test("marks the differing letters of an unrecognised answer, ignoring macra", ()
     ],
   });
 });
+
+test("names no gender against a form that has none", () => {
+  expect(
+    evaluateForm("amare", "perfect indicative passive second singular", "amavisti").diagnosis
+      .expectedTags
+  ).toEqual(["perfect", "indicative", "passive", "second", "singular"]);
+});
+
+test("names no ending for a compound of esse", () => {
+  expect(
+    evaluateForm("posse", "present indicative active first singular", "potes").diagnosis.expected
+  ).toEqual({ stem: "possum", ending: "" });
+});
+
+test("lists the typed meaning of the other word, even if it is never shown", () => {
+  expect(evaluateMeaning("rex", "honor", "en").diagnosis.word.meanings).toEqual([
+    "honour",
+    "honor",
+  ]);
+});

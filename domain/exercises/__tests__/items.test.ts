@@ -96,3 +96,12 @@ test.each([
 ])("the hint for the form %j of %j reveals %j", (solution, lemma, prefix) => {
   expect(createFormPrefixHint(solution, lemma, () => false).prefix).toBe(prefix);
 });
+
+test.each([
+  ["amare", "modelForm"],
+  ["agere", "initialLetters"],
+])("the hint for the perfect of %s is %s", (wordId, expected) => {
+  expect(createFixtureFormItem(wordId, "perfect indicative active third plural").hint.kind).toBe(
+    expected
+  );
+});

@@ -1,8 +1,14 @@
-import type { Course, Word } from "@/domain/course";
+import type { Course, Language, Word } from "@/domain/course";
 import { analyzeLexemeForm, findForm, stripMacra } from "@/domain/latin";
 
 import { getForm } from "../forms";
-import { findWordsByMeaning, removeBrackets } from "../meanings";
+import { getHeadToken, splitToken } from "../items/phraseAnalysis";
+import {
+  findWordsByMeaning,
+  listMeaningVariants,
+  type MeaningVariant,
+  removeBrackets,
+} from "../meanings";
 import { listPhrases } from "../sentencePhrases";
 import type {
   Answer,
@@ -70,6 +76,19 @@ function diagnoseTypedLatin(course: Course, item: WordTextItem, text: string): D
   );
 }
 
+/** Lists the typed meaning among those of `word`, even if it is one that is never shown. */
+function createMeaningDiagnosis(
+  word: Word,
+  readings: readonly MeaningVariant[],
+  language: Language
+): Diagnosis {
+  const typedMeanings = listMeaningVariants(word, language)
+    .filter((variant) => readings.some(({ key }) => key === variant.key))
+    .map(({ source }) => source);
+  const meanings = [...new Set([...word.meanings[language], ...typedMeanings])];
+  return { kind: "differentWord", word: { ...summarizeWord(word, language), meanings } };
+}
+
 /** Of several words with the typed meaning, the one spelt most like the prompt was confused. */
 function diagnoseTypedMeaning(course: Course, item: WordTextItem, input: string): Diagnosis {
   const { language, scopeChapterId } = item;
@@ -77,15 +96,14 @@ function diagnoseTypedMeaning(course: Course, item: WordTextItem, input: string)
   const getSimilarity = (other: Word): number =>
     getCommonEdges(other.lemmaPlain, word.lemmaPlain).prefixLength + Number(other.pos === word.pos);
   for (const part of splitMeanings(input, language)) {
-    const words = listReadings(part, word, language).flatMap(({ key }) =>
-      findWordsByMeaning(course, key, language)
-    );
+    const readings = listReadings(part, word, language);
+    const words = readings.flatMap(({ key }) => findWordsByMeaning(course, key, language));
     const match = words
       .filter((other) => other.chapterId <= scopeChapterId || other.lemmaPlain === word.lemmaPlain)
       .sort((left, right) => getSimilarity(right) - getSimilarity(left))
       .at(0);
     if (match && !words.includes(word)) {
-      return { kind: "differentWord", word: summarizeWord(match, language) };
+      return createMeaningDiagnosis(match, readings, language);
     }
   }
   const meanings = item.word.meanings.map((meaning) => removeBrackets(meaning).trim());
@@ -105,7 +123,8 @@ function diagnoseWrongTile(
     if (!unusedTexts.includes(phrase.text)) {
       continue;
     }
-    const { wordId, analyses } = phrase.tokens[phrase.headIndex];
+    const token = getHeadToken(phrase);
+    const { wordId, analyses } = token;
     const word = course.findWord(wordId);
     // With several analyses left, naming one as the expected form could be wrong.
     const expected = word && analyses.length === 1 && findForm(word, analyses[0]);
@@ -124,7 +143,8 @@ function diagnoseWrongTile(
       };
       const diagnosis = diagnoseOtherForm(course, item, attempt);
       if (diagnosis) {
-        return diagnosis;
+        // The sentence can have another spelling than the paradigm: carptās esse, cēpēre.
+        return { ...diagnosis, expected: splitToken(course, token) };
       }
     }
   }
@@ -171,8 +191,11 @@ export function diagnoseAnswer(
     case "typeForm":
       return diagnoseForm(course, item, text);
     case "identifyElement":
-    case "findElement":
       return { kind: "wrongElement", phrase: item.phrase };
+    case "findElement":
+      return item.query.kind === "construction"
+        ? { kind: "wrongConstruction", clauseKind: item.query.clauseKind, text: item.correctChoice }
+        : { kind: "wrongElement", phrase: item.phrase };
     case "buildSentence":
       return null;
   }

@@ -5,6 +5,7 @@ import {
   analyzeLexemeForm,
   analyzeMalformation,
   type Form,
+  GENDERS,
   getDisplayTags,
   getInflectionClass,
   normalizeLatin,
@@ -26,12 +27,16 @@ type FormAttempt = Readonly<{
   requiresSingleReading?: boolean;
 }>;
 
+function isGender(tag: Tag): boolean {
+  return GENDERS.some((gender) => gender === tag);
+}
+
 /** Reads `text` as the introduced form of `word` nearest to `expected`. */
 export function diagnoseOtherForm(
   course: Course,
   { scopeChapterId }: ItemBase,
   { text, word, expected, requiresMacra, requiresSingleReading }: FormAttempt
-): Diagnosis | undefined {
+): Extract<Diagnosis, { kind: "otherForm" }> | undefined {
   const getRank = ({ form }: Analysis): number => getTagDistance(form.tags, expected.tags);
   const analyses = analyzeLexemeForm(text, word)
     .filter(({ form }) => course.isFormIntroduced(word, form.tags, scopeChapterId))
@@ -48,14 +53,15 @@ export function diagnoseOtherForm(
   // A tag that the learner's chapter leaves out is still needed where the two forms differ in it.
   const displayTags = listDisplayTags(course, word, expected.tags, scopeChapterId);
   const listTags = (form: Form, other: Form): Tag[] =>
-    getDisplayTags(word, form.tags).filter(
-      (tag) => displayTags.includes(tag) || !other.tags.includes(tag)
-    );
+    getDisplayTags(word, form.tags)
+      .filter((tag) => displayTags.includes(tag) || !other.tags.includes(tag))
+      // The gender of victus es is no reason why vīcistī is wrong.
+      .filter((tag) => !isGender(tag) || other.tags.some(isGender));
   return {
     kind: "otherForm",
     given: nearest.spelling,
     givenTags: listTags(nearest.form, expected),
-    expected: splitForm(expected),
+    expected: splitForm(word, expected),
     expectedTags: listTags(expected, nearest.form),
   };
 }
@@ -71,13 +77,13 @@ export function diagnoseMalformation(
     return undefined;
   }
   if (malformation.kind === "wrongStem") {
-    return { kind: "wrongStem", givenStem: malformation.stem, expected: splitForm(expected) };
+    return { kind: "wrongStem", givenStem: malformation.stem, expected: splitForm(word, expected) };
   }
   return {
     kind: "foreignEnding",
     givenEnding: malformation.ending,
     givenClass: malformation.inflectionClass,
-    expected: splitForm(expected),
+    expected: splitForm(word, expected),
     expectedClass: getInflectionClass(word),
   };
 }

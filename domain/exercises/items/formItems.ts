@@ -1,5 +1,12 @@
 import type { FormItem, Word } from "@/domain/course";
-import { CASES, type Form, GENDERS, NUMBERS, type Tag } from "@/domain/latin";
+import {
+  CASES,
+  type Form,
+  GENDERS,
+  hasUnpredictableParts,
+  NUMBERS,
+  type Tag,
+} from "@/domain/latin";
 import type { AnswerMode } from "@/domain/progress";
 
 import { getCardClass, getFormCardTarget, getPartsCardTarget } from "../cards";
@@ -21,6 +28,8 @@ export type FormCell = Pick<FormItem, "chapterId" | "wordId" | "tags" | "agreesW
 type FormItemBase = Omit<TypeFormItem, "type" | "card" | "target" | "hint" | "task">;
 
 const AGREEMENT_TAGS: readonly Tag[] = [...CASES, ...NUMBERS, ...GENDERS];
+/** Forms with these tags are built on the perfect or supine stem. */
+const DERIVED_STEM_TAGS: readonly Tag[] = ["perfect", "pluperfect", "futurePerfect", "supine"];
 
 function createBase(
   { course, language, scopeChapterId }: ItemContext,
@@ -29,7 +38,7 @@ function createBase(
   tags: readonly Tag[]
 ): FormItemBase {
   const [text] = form.spellings;
-  const { stem, ending } = splitForm(form);
+  const { stem, ending } = splitForm(word, form);
   const [meaning] = word.meanings[language];
   return {
     skill: "form",
@@ -68,11 +77,17 @@ function findModelHint(
   form: Form,
   tags: readonly Tag[]
 ): Hint | undefined {
+  // A model would suggest a wrong stem: salūtāvī for iūvī.
+  if (tags.some((tag) => DERIVED_STEM_TAGS.includes(tag)) && hasUnpredictableParts(word)) {
+    return undefined;
+  }
   // A compound (adiuvāre for iuvāre) would spell out the solution.
   const isEligible = (other: Word): boolean =>
     !other.lemmaPlain.endsWith(word.lemmaPlain) && isTypicalOfClass(other, tags);
   const model = pickClassForm(context, getCardClass(word, form), tags, isEligible);
-  return model && { kind: "modelForm", lemma: model.word.lemma, form: splitForm(model.form) };
+  return (
+    model && { kind: "modelForm", lemma: model.word.lemma, form: splitForm(model.word, model.form) }
+  );
 }
 
 function createPrefixHint(word: Word, solution: string, tags: readonly Tag[]): Hint {

@@ -17,14 +17,14 @@ function listDecidingTags({ analyses }: Token): Tag[] {
   return PERSONS.some(isCertain) ? [...tags, ...NUMBERS.filter(isCertain)] : tags;
 }
 
-function splitToken(course: Course, token: Token): SplitForm {
+export function splitToken(course: Course, token: Token): SplitForm {
   const text = token.text.slice(0, token.text.length - (token.enclitic?.length ?? 0));
   const word = course.findWord(token.wordId);
   const form = word && findForm(word, token.analyses[0]);
-  if (form?.spellings[0].toLowerCase() !== text.toLowerCase()) {
+  if (!word || form?.spellings[0].toLowerCase() !== text.toLowerCase()) {
     return { stem: text, ending: "" };
   }
-  return splitForm(form);
+  return splitForm(word, form);
 }
 
 /** False where a preposition or agreement selects the case: ante vesperum is no object. */
