@@ -2,11 +2,17 @@ import type { Clause, Phrase } from "@/domain/course";
 
 import { listOwnPhrases, listPhrases } from "../sentencePhrases";
 import type { OrderRule } from "../types";
+import { isComparativeClause, isCorrelative } from "./correlatives";
 
 type SentenceNode = Phrase | Clause;
 
 /** In the order of checking: each rule is applied together with those before it. */
-const ORDER_RULES: readonly OrderRule[] = ["clauseContiguity", "postpositive", "leading"];
+const ORDER_RULES: readonly OrderRule[] = [
+  "clauseContiguity",
+  "postpositive",
+  "leading",
+  "correlative",
+];
 
 function hasPosition(node: SentenceNode, position: Phrase["position"]): boolean {
   return node.type === "phrase" && node.position === position;
@@ -41,7 +47,10 @@ function canPrecedeLeader(node: SentenceNode, leader: Phrase, clause: Clause): b
     return clause.children.indexOf(node) < clause.children.indexOf(leader);
   }
   const isOwnSubject = node.element === "subject" && clause.children.includes(node);
-  return node.position === "detached" || (clause.kind === "subordinate" && isOwnSubject);
+  return (
+    node.position === "detached" ||
+    (clause.kind === "subordinate" && isOwnSubject && !isComparativeClause(clause))
+  );
 }
 
 /** Tries each of `nodes` as the next one. Backtracking settles which of two equal tiles is which. */
@@ -61,6 +70,11 @@ function matchesNodes(
       other.position === "leading" &&
       !canPrecedeLeader(node, other, clause);
     if (rules.includes("leading") && laterNodes.some(mustPrecede)) {
+      return false;
+    }
+    const isCorrelativeOfNode = (other: SentenceNode): boolean =>
+      node.type === "clause" && other.type === "phrase" && isCorrelative(other, node);
+    if (rules.includes("correlative") && laterNodes.some(isCorrelativeOfNode)) {
       return false;
     }
 
