@@ -147,6 +147,7 @@ export type SentenceElement =
   | "predicate"
   /** In the accusative, or in the genitive or ablative that the verb governs. */
   | "object"
+  /** Any dative that depends on the predicate: also of advantage, agent, possession or purpose. */
   | "dativeObject"
   /** A noun or adjective that completes the predicate. */
   | "predicateNoun"

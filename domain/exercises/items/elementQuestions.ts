@@ -1,36 +1,24 @@
-import type {
-  AnnotatedSentence,
-  Clause,
-  ClauseKind,
-  Phrase,
-  SentenceElement,
-} from "@/domain/course";
+import type { AnnotatedSentence, Clause, ClauseKind, Phrase } from "@/domain/course";
 
 import { pickOne, shuffleValues } from "../random";
 import { listClauses, listOwnPhrases, listPhrases } from "../sentencePhrases";
 import type { FindElementItem, Hint, IdentifyElementItem, ItemBase } from "../types";
 import { createChoices, MIN_DISTRACTOR_COUNT } from "./choices";
+import {
+  BASIC_ELEMENTS,
+  hasUndisputedElement,
+  isAlternativeElement,
+  NAMED_ELEMENTS,
+} from "./elementRules";
 import { createEliminationHint } from "./hints";
 import type { ItemContext } from "./itemContext";
-import { analyzePhrase, getHeadToken, getPhraseRange, isElementAmbiguous } from "./phraseAnalysis";
+import { analyzePhrase, getPhraseRange, isElementAmbiguous } from "./phraseAnalysis";
 
 type Question<Item> = Omit<Item, keyof ItemBase> & { hint: Hint };
 
 type ElementQuestion = Question<IdentifyElementItem> | Question<FindElementItem>;
 
 type PhraseLocation = Readonly<{ sentence: AnnotatedSentence; clause: Clause; phrase: Phrase }>;
-
-/** The elements of chapter 1, which every learner can be offered. */
-const BASIC_ELEMENTS: readonly SentenceElement[] = ["subject", "predicate", "predicateNoun"];
-
-const NAMED_ELEMENTS: readonly SentenceElement[] = [
-  ...BASIC_ELEMENTS,
-  "object",
-  "dativeObject",
-  "adverbial",
-  "attribute",
-  "address",
-];
 
 const FINITE_CLAUSE_KINDS: readonly ClauseKind[] = [
   "main",
@@ -41,18 +29,6 @@ const FINITE_CLAUSE_KINDS: readonly ClauseKind[] = [
 
 /** The predicate is the easiest element to spot, so it is asked less often than the others. */
 const PREDICATE_PROBABILITY = 0.15;
-
-/** Grammars disagree on the element of an infinitive and of a genitive or ablative object. */
-function hasUndisputedElement(phrase: Phrase): boolean {
-  const { analyses } = getHeadToken(phrase);
-  if (phrase.element === "object") {
-    return analyses.some((tags) => tags.includes("accusative"));
-  }
-  if (phrase.element === "subject") {
-    return !analyses.some((tags) => tags.includes("infinitive"));
-  }
-  return NAMED_ELEMENTS.includes(phrase.element);
-}
 
 function listLocations(sentence: AnnotatedSentence, clauses: readonly Clause[]): PhraseLocation[] {
   return clauses.flatMap((clause) =>
@@ -83,7 +59,9 @@ function createIdentifyQuestion(context: ItemContext, location: PhraseLocation):
     (element) =>
       BASIC_ELEMENTS.includes(element) || chapterPhrases.some((other) => other.element === element)
   );
-  const distractors = shuffleValues(elements, context.random);
+  const distractors = shuffleValues(elements, context.random).filter(
+    (element) => !isAlternativeElement(phrase, element)
+  );
   const choices = createChoices(phrase.element, distractors, context.random);
   const prompt = createPrompt(context, location);
   const { head, tags } = prompt.phrase;
@@ -110,6 +88,7 @@ function createFindQuestion(context: ItemContext, location: PhraseLocation): Ele
     .filter((other) => other.phrase.element === phrase.element && isOfQueriedKind(other.clause))
     .map((other) => other.phrase.text);
   const distractors = locations
+    .filter((other) => !isAlternativeElement(other.phrase, phrase.element))
     .map((other) => other.phrase.text)
     .filter((text) => !matchingTexts.includes(text));
   const { random } = context;
