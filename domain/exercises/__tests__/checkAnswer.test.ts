@@ -173,3 +173,29 @@ describe("submission", () => {
     );
   });
 });
+
+test.each([
+  ["mirari", "wundern (sich)", "de"],
+  ["petere", "jdn. bitten", "de"],
+  ["petere", "bitten um etw.", "de"],
+  ["laudare", "jemanden loben", "de"],
+  ["laudare", "to praise sb.", "en"],
+  ["posse", "to be able to", "en"],
+])(
+  "the meaning of %s passes as %j, in the notation of a vocabulary list",
+  (wordId, text, language) => {
+    expect(evaluateMeaning(wordId, text, language)).toMatchObject({ isCorrect: true, note: null });
+  }
+);
+
+test("a placeholder alone is no meaning", () => {
+  expect(evaluateMeaning("laudare", "jemanden", "de").isCorrect).toBe(false);
+});
+
+test("an alternative spelling of the lemma passes", () => {
+  expect(evaluateLatin("epistula", "epistola", "de").isCorrect).toBe(true);
+});
+
+test("a meaning that holds only in comparisons makes no synonym", () => {
+  expect(evaluateLatin("cum-when", "atque", "de").isCorrect).toBe(false);
+});

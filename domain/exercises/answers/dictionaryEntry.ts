@@ -24,13 +24,18 @@ export function splitLatinTerms(text: string): string[] {
     .filter(Boolean);
 }
 
+function listPartSets(word: Word): (readonly string[])[] {
+  return [word.principalParts, ...(word.alternativeParts ?? [])];
+}
+
 /** The lemma, a verb's 1st person, and the alternative spellings of an uninflected word (ā, ab). */
 function listHeadwords(word: Word): readonly string[] {
   if (word.pos === "verb") {
-    return word.principalParts.slice(0, 2);
+    return listPartSets(word).flatMap((parts) => parts.slice(0, 2));
   }
+  const lemmas = listPartSets(word).map(([lemma]) => lemma);
   const form = findForm(word, []);
-  return form?.tags.length === 0 ? [word.lemma, ...form.spellings] : [word.lemma];
+  return form?.tags.length === 0 ? [...lemmas, ...form.spellings] : lemmas;
 }
 
 function listMarks({ gender, governedCases }: Word): string[] {
@@ -50,7 +55,8 @@ function listMarks({ gender, governedCases }: Word): string[] {
 export function matchesDictionaryEntry(terms: readonly string[], word: Word): boolean {
   const isEntryTerm = (term: string): boolean =>
     listMarks(word).includes(term) ||
-    word.principalParts
+    listPartSets(word)
+      .flat()
       .flatMap(splitLatinTerms)
       .some((part) => matchesSpelling(term, part.slice(-term.length)));
   return listHeadwords(word)

@@ -1,7 +1,7 @@
 import type { Course, Language, Localized, Word } from "@/domain/course";
 import { analyzeForm, type PartOfSpeech } from "@/domain/latin";
 
-import { hasMeaning, listBrackets, normalizeMeaning } from "../meanings";
+import { listBrackets, listMeaningVariants, normalizeMeaning } from "../meanings";
 import type { AnswerCheck } from "../types";
 import { CORRECT, INCORRECT } from "./answerChecks";
 import { matchesDictionaryEntry, splitLatinTerms } from "./dictionaryEntry";
@@ -17,6 +17,9 @@ const CONSTRUCTION_BRACKET_PATTERNS: Localized<RegExp> = {
   de: /^\((an|auf|aus|bei|für|gegen|in|mit|nach|über|um|von|vor|zu|sich|etwas|jemande[mn])[ ,)]/,
   en: /^\((with |(about|against|as|at|for|from|in|into|of|on|over|to|up|with|oneself)\))/,
 };
+
+/** A meaning that holds only in a comparison: atque is no translation of a plain "as". */
+const COMPARISON_MEANING_PATTERN = /^\((im Vergleich|in comparisons)\)/;
 
 function canShareMeaning(first: Word, second: Word): boolean {
   return (
@@ -35,12 +38,15 @@ function removeConstructionBrackets(meaning: string, language: Language): string
 
 /** True if `candidate` translates one of the meanings that the prompt for `word` shows. */
 function isSynonym(candidate: Word, word: Word, language: Language): boolean {
-  return (
-    canShareMeaning(candidate, word) &&
-    word.meanings[language]
-      .flatMap((meaning) => [meaning, removeConstructionBrackets(meaning, language)])
-      .some((meaning) => hasMeaning(candidate, normalizeMeaning(meaning, language).key, language))
-  );
+  if (!canShareMeaning(candidate, word)) {
+    return false;
+  }
+  const candidateKeys = listMeaningVariants(candidate, language)
+    .filter(({ source }) => !COMPARISON_MEANING_PATTERN.test(source))
+    .map(({ key }) => key);
+  return word.meanings[language]
+    .flatMap((meaning) => [meaning, removeConstructionBrackets(meaning, language)])
+    .some((meaning) => candidateKeys.includes(normalizeMeaning(meaning, language).key));
 }
 
 export function checkTypedLatin(

@@ -15,6 +15,12 @@ import { isTolerableTypo } from "./typos";
 /** Matches a comma, semicolon, slash or line break outside brackets. */
 const LIST_SEPARATOR_PATTERN = /[,;/\n](?![^()]*\))/;
 const INFINITIVE_MARKER_PATTERNS: Localized<RegExp> = { de: /^zu /, en: /^to / };
+/** Matches what a vocabulary list adds for a verb's complement: "jdn. bitten", "want to". */
+const PLACEHOLDER_PATTERNS: Localized<RegExp> = {
+  de: /(^| )(etw|etwas|jm?d[mns]?|jemande[mn])(?= |$)/g,
+  en: / (sb|sth|someone|somebody|something|to$)(?= |$)/g,
+};
+const TRAILING_REFLEXIVE_PATTERN = /^(.+) (sich)$/;
 const LIST_CONJUNCTIONS: Localized<string[]> = { de: ["und", "oder"], en: ["and", "or"] };
 
 export function splitMeanings(input: string, language: Language): string[] {
@@ -24,11 +30,16 @@ export function splitMeanings(input: string, language: Language): string[] {
     .filter((part) => normalizeMeaning(part, language).key !== "");
 }
 
-/** Returns the readings of one typed meaning: as it is, without brackets, without a verb's "to". */
+/**
+ * Returns the readings of one typed meaning: as it is and without brackets; for a verb also without
+ * "to" or placeholders, and with "freuen (sich)" as "sich freuen".
+ */
 export function listReadings(part: string, word: Word, language: Language): MeaningVariant[] {
   const texts = [part, removeBrackets(part)].map((text) => normalizeMeaning(text, language).text);
   if (word.pos === "verb") {
     texts.push(...texts.map((text) => text.replace(INFINITIVE_MARKER_PATTERNS[language], "")));
+    texts.push(...texts.map((text) => text.replace(PLACEHOLDER_PATTERNS[language], "")));
+    texts.push(...texts.map((text) => text.replace(TRAILING_REFLEXIVE_PATTERN, "$2 $1")));
   }
   return [...new Set(texts)].filter(Boolean).map((text) => normalizeMeaning(text, language));
 }
