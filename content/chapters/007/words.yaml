@@ -60,8 +60,8 @@ post:
   en: after, behind | later, afterwards
 causa:
   noun: causa, causae f.
-  de: Grund, Ursache, Sache, Prozess | Anlass, Fall, Rechtsfall
-  en: reason, cause, (legal) case | motive, lawsuit
+  de: Grund, Sache, Prozess, (Ablativ nach Genitiv) wegen | Ursache, um ... willen, Anlass, Fall, Rechtsfall
+  en: reason, cause, (legal) case, (ablative after a genitive) for the sake of | because of, motive, lawsuit
 turbare:
   verb: turbāre, turbō, turbāvī, turbātum
   de: aufwühlen, stören, verwirren | durcheinanderbringen, trüben, beunruhigen

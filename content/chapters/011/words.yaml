@@ -79,8 +79,8 @@ prope:
   en: near, almost (adverb) | near to, close to, close, close by, nearby, next to, nearly
 atque:
   conj: atque, ac
-  de: und, und auch | sowie, und sogar, und dazu
-  en: and, and also | and even, as well as
+  de: und, und auch, (im Vergleich) wie, (im Vergleich) als | sowie, und sogar, und dazu
+  en: and, and also, (in comparisons) as, (in comparisons) than | and even, as well as
 
 aperire:
   verb: aperīre, aperiō, aperuī, apertum; thirdPersonPassive
