@@ -8,10 +8,9 @@ export type ReviewTarget = Readonly<{ targetCount: number; reviewedCount: number
 
 const FORECAST_DAY_COUNT = 7;
 const MAX_SMALL_BACKLOG_COUNT = 50;
-const BACKLOG_CLEARING_DAYS = 7;
+const BACKLOG_CLEARING_DAYS = 2;
 const REVIEW_TARGET_STEP = 10;
-const MIN_REVIEW_TARGET = 30;
-const MAX_REVIEW_TARGET = 100;
+const MAX_REVIEW_TARGET = 150;
 
 export function isCardDue(card: ReviewCard, now: Timestamp): boolean {
   return card.dueAt <= now;
@@ -22,12 +21,8 @@ export function isCardLapsed(card: ReviewCard): boolean {
   return card.lapses > 0 && card.repetitions === 0;
 }
 
-function compareReviewOrder(left: ReviewCard, right: ReviewCard): number {
-  return (
-    Number(isCardLapsed(right)) - Number(isCardLapsed(left)) ||
-    left.dueAt - right.dueAt ||
-    (left.id < right.id ? -1 : 1)
-  );
+function compareDueDates(left: ReviewCard, right: ReviewCard): number {
+  return left.dueAt - right.dueAt || (left.id < right.id ? -1 : 1);
 }
 
 function filterDueCards(progress: LearnerProgress, now: Timestamp): ReviewCard[] {
@@ -36,7 +31,8 @@ function filterDueCards(progress: LearnerProgress, now: Timestamp): ReviewCard[]
 
 /** Returns the due cards in review order: lapsed first, then the most overdue. */
 export function listDueCards(progress: LearnerProgress, now: Timestamp): ReviewCard[] {
-  return filterDueCards(progress, now).sort(compareReviewOrder);
+  const cards = filterDueCards(progress, now).sort(compareDueDates);
+  return cards.filter(isCardLapsed).concat(cards.filter((card) => !isCardLapsed(card)));
 }
 
 export function countDueCards(progress: LearnerProgress, now: Timestamp): number {
@@ -68,7 +64,7 @@ export function getDueForecast(progress: LearnerProgress, now: Timestamp): DueFo
 }
 
 /**
- * Over a backlog of more than 50 cards, suggests a seventh of it in whole sessions, from 30 to 100
+ * Over a backlog of more than 50 cards, suggests half of it in whole sessions, from 50 to 150
  * items; otherwise returns null. Today's reviews count as backlog, so the target holds all day.
  */
 export function getReviewTarget(progress: LearnerProgress, now: Timestamp): ReviewTarget | null {
@@ -84,6 +80,6 @@ export function getReviewTarget(progress: LearnerProgress, now: Timestamp): Revi
 
   const dailyShare =
     Math.ceil(backlogCount / BACKLOG_CLEARING_DAYS / REVIEW_TARGET_STEP) * REVIEW_TARGET_STEP;
-  const targetCount = Math.min(MAX_REVIEW_TARGET, Math.max(MIN_REVIEW_TARGET, dailyShare));
+  const targetCount = Math.min(MAX_REVIEW_TARGET, Math.max(MAX_SMALL_BACKLOG_COUNT, dailyShare));
   return { targetCount, reviewedCount };
 }

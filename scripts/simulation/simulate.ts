@@ -16,6 +16,7 @@ const MAX_MEDIAN_SESSION_COUNT = 14;
 const WEAK_SKILL_SHARE = 0.6;
 const MIN_ADAPTED_SESSION_SHARE = 0.9;
 const MEDIAN_REVIEW_LIMIT = 50;
+const MAX_MEDIAN_BACKLOG_COUNT = 150;
 
 function getShare<Value>(values: readonly Value[], expected: Value): number {
   return values.filter((value) => value === expected).length / values.length;
@@ -67,6 +68,14 @@ const medianSessionCount = getMedian(averageRun.sessionCounts);
 printTarget(
   medianSessionCount <= MAX_MEDIAN_SESSION_COUNT,
   `${AVERAGE.name}: a median of ${medianSessionCount} sessions per chapter (at most ${MAX_MEDIAN_SESSION_COUNT})`
+);
+
+const medianBacklogCount = getMedian(
+  averageRun.dueCounts.map((dueCount, dayIndex) => dueCount - averageRun.reviewCounts[dayIndex])
+);
+printTarget(
+  medianBacklogCount <= MAX_MEDIAN_BACKLOG_COUNT,
+  `${AVERAGE.name}: the suggested reviews leave a median of ${medianBacklogCount} cards for the next day (at most ${MAX_MEDIAN_BACKLOG_COUNT})`
 );
 
 printMixTarget(weakFormRun, "form");

@@ -24,7 +24,7 @@ test("the due count drops after a review", async () => {
 test("suggests a target over a large backlog", async () => {
   await renderApp(await createFakeDevice({ chapterId: 8, dueCardCount: 120 }), "/review");
 
-  expect(screen.getByText(/30 is a good target for today/)).toBeOnTheScreen();
+  expect(screen.getByText(/60 is a good target for today/)).toBeOnTheScreen();
 });
 
 test("cards fall due at midnight while the app is open", async () => {

@@ -58,9 +58,9 @@ test("forecasts seven local days across a daylight saving change", () => {
 describe("getReviewTarget", () => {
   test.each([
     [50, null],
-    [51, { targetCount: 30, reviewedCount: 0 }],
-    [300, { targetCount: 50, reviewedCount: 0 }],
-    [2_000, { targetCount: 100, reviewedCount: 0 }],
+    [51, { targetCount: 50, reviewedCount: 0 }],
+    [170, { targetCount: 90, reviewedCount: 0 }],
+    [2_000, { targetCount: 150, reviewedCount: 0 }],
   ])("for %i due cards is %j", (dueCount, expected) => {
     expect(getReviewTarget(buildProgress({ cards: buildCards(dueCount) }), now)).toEqual(expected);
   });
@@ -73,7 +73,7 @@ describe("getReviewTarget", () => {
     ];
 
     expect(getReviewTarget(buildProgress({ cards: buildCards(45), logs }), now)).toEqual({
-      targetCount: 30,
+      targetCount: 50,
       reviewedCount: 10,
     });
   });
