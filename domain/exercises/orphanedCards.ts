@@ -1,36 +1,40 @@
 import type { Course } from "@/domain/course";
-import { memoize } from "@/domain/latin/memoize";
 import {
   type CardGroup,
   getCardGroupKey,
   getHighestOpenChapterId,
   type LearnerProgress,
-  listCards,
   type ReviewCard,
   type Timestamp,
 } from "@/domain/progress";
-import { isCardDue } from "@/domain/scheduling";
+import { listDueCards } from "@/domain/scheduling";
 
 import { type CardScope, pickCardContent } from "./items/cardItems";
+import { SESSION_ITEM_COUNT } from "./mix";
 
-/** By card id, a chapter in which the card can be asked. It can then be asked in all later ones. */
-const getVerifiedChapterIds = memoize<Course, Map<string, number>>(() => new Map());
-
-function canAskCard(scope: CardScope, card: ReviewCard): boolean {
-  const verifiedChapterIds = getVerifiedChapterIds(scope.course);
-  if ((verifiedChapterIds.get(card.id) ?? Infinity) <= scope.scopeChapterId) {
-    return true;
+/**
+ * Returns the due cards that the next review skips. Later cards are not checked, because that takes
+ * inflecting every due word; an orphaned card is never answered, so it soon sorts first.
+ */
+function listOrphanedCards(scope: CardScope, now: Timestamp): ReviewCard[] {
+  const orphanedCards: ReviewCard[] = [];
+  let askableCount = 0;
+  for (const card of listDueCards(scope.progress, now)) {
+    if (askableCount === SESSION_ITEM_COUNT) {
+      break;
+    }
+    if (pickCardContent(scope, card)) {
+      askableCount += 1;
+    } else {
+      orphanedCards.push(card);
+    }
   }
-  if (!pickCardContent(scope, card)) {
-    return false;
-  }
-  verifiedChapterIds.set(card.id, scope.scopeChapterId);
-  return true;
+  return orphanedCards;
 }
 
 /**
- * Returns `progress` without the due cards that no review can ask, so that due counts agree with
- * `buildReviewSession`. The result is for display and must not be saved.
+ * Returns `progress` without the due cards whose target has left the course, so that a review is
+ * offered only if it has items. The result is for display and must not be saved.
  */
 export function omitOrphanedCards(
   course: Course,
@@ -39,9 +43,7 @@ export function omitOrphanedCards(
 ): LearnerProgress {
   const scopeChapterId = getHighestOpenChapterId(progress, course.chapters);
   const scope = { course, progress, scopeChapterId, random: () => 0 };
-  const orphanedCards = listCards(progress).filter(
-    (card) => isCardDue(card, now) && !canAskCard(scope, card)
-  );
+  const orphanedCards = listOrphanedCards(scope, now);
   if (orphanedCards.length === 0) {
     return progress;
   }

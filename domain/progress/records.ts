@@ -48,7 +48,9 @@ export function findCard(progress: LearnerProgress, card: CardReference): Review
 }
 
 export function listCards(progress: LearnerProgress): ReviewCard[] {
-  return Object.values(progress.cardsByChapter).flatMap((group) => Object.values(group));
+  const groups = Object.values(progress.cardsByChapter).map((group) => Object.values(group));
+  // `concat` copies whole arrays, while `flatMap` visits each of thousands of cards.
+  return ([] as ReviewCard[]).concat(...groups);
 }
 
 /** Returns the logs by ascending month, and in merge order within a month. */

@@ -93,3 +93,12 @@ describe.each([
     expect(listCards(omitOrphanedCards(course, progress, NOW))).toEqual([cards[1]]);
   });
 });
+
+test("omitOrphanedCards checks only the cards of the next review", () => {
+  const cards = course.getReachedWords(7).map(({ id }) => createCard(`word:${id}`, "vocab"));
+  const findWord = jest.fn(course.findWord);
+
+  omitOrphanedCards({ ...course, findWord }, mergeChanges(createProgressAt(8), { cards }), NOW);
+
+  expect(findWord).toHaveBeenCalledTimes(10);
+});

@@ -22,6 +22,7 @@ type OpenPoint = Readonly<{ target: SetTarget; score: number }>;
 type RankedItem = Readonly<{ item: ExerciseItem; score: number }>;
 
 const FINISHED_SCORE = 2;
+const WEAK_CARD_COUNT = 30;
 
 /** Lists all first points, then the second points, those of already started targets first. */
 function listOpenPoints({ progress, random }: ItemContext, targets: SetTarget[]): OpenPoint[] {
@@ -37,12 +38,15 @@ function listOpenPoints({ progress, random }: ItemContext, targets: SetTarget[])
 
 /** A short interval and a low easiness rank first. The jitter varies the cards between lessons. */
 function listWeakCards({ progress, random }: ItemContext, skill: ExerciseSkill): ReviewCard[] {
-  return listCards(progress)
-    .filter((card) => card.skill === skill)
-    .map((card) => ({
-      card,
-      strength: (card.intervalDays + card.repetitions) * card.easiness * (1 + random()),
-    }))
+  const cards = listCards(progress).filter((card) => card.skill === skill);
+  const strengths = cards.map(
+    (card) => (1 + card.intervalDays + card.repetitions) * card.easiness * (1 + random())
+  );
+  // A typed array sorts natively, which is far cheaper than a comparator over thousands of cards.
+  const maxStrength = new Float64Array(strengths).sort()[WEAK_CARD_COUNT - 1] ?? Infinity;
+  return cards
+    .map((card, index) => ({ card, strength: strengths[index] }))
+    .filter(({ strength }) => strength <= maxStrength)
     .sort((left, right) => left.strength - right.strength)
     .map(({ card }) => card);
 }
