@@ -16,6 +16,7 @@ export type PathContext = {
   wasFreezeUsedYesterday: boolean;
   /** Null before the first finished session. */
   daysSinceLastSession: number | null;
+  /** 0 once the review target for today is met. */
   dueCount: number;
   unreadTextChapterId: number | null;
 };

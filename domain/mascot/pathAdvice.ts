@@ -32,6 +32,9 @@ export function selectPathAdvice(context: PathContext): MascotAdvice {
   if ((daysSinceLastSession ?? 0) >= MIN_ABSENCE_DAYS) {
     return { situation: "welcomeBack", action };
   }
+  if ((daysSinceLastSession ?? 0) > 1 && streakDays === 0) {
+    return { situation: "dayMissed", values: { xp: remainingXp }, action };
+  }
   if (dueCount > 0) {
     return { situation: "reviewsDue", values: { count: dueCount }, action };
   }

@@ -10,7 +10,7 @@ import {
   toLocalDate,
 } from "@/domain/progress";
 import type { Rewards } from "@/domain/rewards";
-import { countDueCards } from "@/domain/scheduling";
+import { countDueCards, getReviewTarget } from "@/domain/scheduling";
 
 import type { PathContext } from "./context";
 
@@ -36,6 +36,11 @@ function isTextUnread(chapter: ChapterSummary, logs: SessionLog[]): boolean {
   );
 }
 
+function isReviewTargetMet(progress: LearnerProgress, now: Timestamp): boolean {
+  const target = getReviewTarget(progress, now);
+  return target !== null && target.reviewedCount >= target.targetCount;
+}
+
 export function createPathContext(
   { progress, rewards, highestOpenChapterId }: PathState,
   chapters: ChapterSummary[],
@@ -59,7 +64,7 @@ export function createPathContext(
     streakDays: streak.streakDays,
     wasFreezeUsedYesterday: streak.freezeDates.includes(toLocalDate(subDays(now, 1).getTime())),
     daysSinceLastSession: logs.length > 0 ? differenceInCalendarDays(now, lastSessionAt) : null,
-    dueCount: countDueCards(progress, now),
+    dueCount: isReviewTargetMet(progress, now) ? 0 : countDueCards(progress, now),
     unreadTextChapterId:
       previousChapter && isTextUnread(previousChapter, logs) ? previousChapter.id : null,
   };

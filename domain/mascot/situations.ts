@@ -11,6 +11,7 @@ export const SITUATIONS = {
   firstChapter: { pose: "wave", variantCount: 3 },
   streakAtRisk: { pose: "explain", variantCount: 3 },
   freezeUsed: { pose: "wave", variantCount: 3 },
+  dayMissed: { pose: "wave", variantCount: 3 },
   welcomeBack: { pose: "wave", variantCount: 3 },
   reviewsDue: { pose: "explain", variantCount: 3 },
   bossAhead: { pose: "boss", variantCount: 3 },

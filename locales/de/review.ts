@@ -19,7 +19,7 @@ export const review = {
   datePattern: "EEEE, d. MMMM",
   practise: "Trotzdem üben",
   toPath: "Zum Weg",
-  accuracy: "Richtig in den letzten 50 Antworten",
+  accuracy: "Richtig in deinen letzten Antworten",
   skills: { vocab: "Wörter", form: "Formen" },
   forecast: "Demnächst",
   today: "Heute",

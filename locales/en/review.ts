@@ -19,7 +19,7 @@ export const review = {
   datePattern: "EEEE d MMMM",
   practise: "Practise anyway",
   toPath: "Go to the path",
-  accuracy: "Right in your last 50 answers",
+  accuracy: "Right in your recent answers",
   skills: { vocab: "Words", form: "Forms" },
   forecast: "Coming up",
   today: "Today",

@@ -57,6 +57,17 @@ export const guidanceMessages = {
       body: "Ich habe gestern deine Serie bewacht. Das hat einen Serienschutz gekostet.",
     },
   ],
+  dayMissed: [
+    {
+      headline: "Dē integrō!",
+      body: "Ein Tag ist ausgefallen. Mit {{xp}} XP beginnt eine neue Serie.",
+    },
+    {
+      headline: "Nīl dēspērandum!",
+      body: "Ein Tag Pause ist kein Drama. {{xp}} XP entfachen eine neue Flamme.",
+    },
+    { headline: "Iterum!", body: "Gestern war Rast. Bis zur neuen Serie sind es nur {{xp}} XP." },
+  ],
   welcomeBack: [
     { headline: "Salvē iterum!", body: "Da bist du ja! Wir laufen uns ganz locker warm." },
     {
@@ -193,7 +204,7 @@ export const guidanceMessages = {
   reviewEven: [
     {
       headline: "Pariter!",
-      body: "Weder Wörter noch Formen fallen auf, also mische ich gleichmäßig.",
+      body: "Bisher keine klare Schwäche, also mische ich Wörter und Formen gleichmäßig.",
     },
     { headline: "Aequō passū!", body: "Wörter und Formen kommen gerade gleich oft dran." },
     {

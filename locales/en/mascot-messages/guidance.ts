@@ -24,6 +24,14 @@ export const guidanceMessages = {
     { headline: "Salva rēs est!", body: "All is well. A freeze stood in for you yesterday." },
     { headline: "Cavē canem!", body: "I guarded your streak yesterday. It took one freeze." },
   ],
+  dayMissed: [
+    { headline: "Dē integrō!", body: "We missed a day. {{xp}} XP starts a new streak." },
+    {
+      headline: "Nīl dēspērandum!",
+      body: "One day off is no disaster. {{xp}} XP lights a new flame.",
+    },
+    { headline: "Iterum!", body: "Yesterday we rested. A new streak is {{xp}} XP away." },
+  ],
   welcomeBack: [
     { headline: "Salvē iterum!", body: "There you are! Let’s warm up gently." },
     { headline: "Gaudeō!", body: "I’m so glad to see you. I kept our place on the road." },
@@ -137,7 +145,10 @@ export const guidanceMessages = {
     },
   ],
   reviewEven: [
-    { headline: "Pariter!", body: "Neither words nor forms stand out, so I’m mixing them evenly." },
+    {
+      headline: "Pariter!",
+      body: "No clear weak spot so far, so I’m mixing words and forms evenly.",
+    },
     { headline: "Aequō passū!", body: "Words and forms get equal turns for now." },
     {
       headline: "Vigilō!",
