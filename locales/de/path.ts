@@ -17,7 +17,7 @@ export const path = {
   backToCurrent: "Zurück zu deiner Station",
   notices: {
     needsMastery:
-      "Kapitel {{chapterId}} öffnet sich, wenn du in Kapitel {{previousId}} mindestens {{masteryPct}}\u00A0% erreichst.",
+      "Kapitel {{chapterId}} öffnet sich, wenn du in Kapitel {{previousId}} mindestens {{masteryPct}}\u00A0% erreichst oder den kurzen Kapiteltest bestehst.",
     needsBoss:
       "Kapitel {{chapterId}} öffnet sich, wenn du den Boss von Kapitel {{previousId}} besiegst.",
     unwritten:

@@ -10,7 +10,8 @@ export const words = {
   play: "Aussprache abspielen",
   filter: {
     title: "Kapitel wählen",
-    message: "Steht ein Test an? Wähle seine Kapitel und übe genau diese.",
+    message:
+      "Steht ein Test an? Wähle seine Kapitel und übe genau diese. Spätere Kapitel öffnest du schnell mit den Kapiteltests auf dem Weg.",
     all: "Alle Kapitel",
     range: "Kapitel {{first}}–{{last}}",
     several: "{{chapterCount}} Kapitel",

@@ -17,7 +17,7 @@ export const path = {
   backToCurrent: "Back to your station",
   notices: {
     needsMastery:
-      "Chapter {{chapterId}} opens when you reach {{masteryPct}}% in chapter {{previousId}}.",
+      "Chapter {{chapterId}} opens when you reach {{masteryPct}}% in chapter {{previousId}} or pass its short test.",
     needsBoss: "Chapter {{chapterId}} opens when you beat the boss of chapter {{previousId}}.",
     unwritten:
       "Chapter {{chapterId}} isn’t written yet. This stretch of road is still being built.",

@@ -10,7 +10,8 @@ export const words = {
   play: "Play pronunciation",
   filter: {
     title: "Choose chapters",
-    message: "Test coming up? Pick its chapters, then practise just those.",
+    message:
+      "Test coming up? Pick its chapters, then practise just those. Chapter tests on the path open later ones quickly.",
     all: "All chapters",
     range: "Chapters {{first}}–{{last}}",
     several: "{{chapterCount}} chapters",

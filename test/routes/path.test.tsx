@@ -44,7 +44,9 @@ test("says what opens a locked chapter", async () => {
   await renderPath(await createFakeDevice({ chapterId: 1 }));
   pressChapter(2);
 
-  expect(screen.getByText("Chapter 2 opens when you reach 80% in chapter 1.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Chapter 2 opens when you reach 80% in chapter 1 or pass its short test.")
+  ).toBeOnTheScreen();
 });
 
 test("says that a chapter is not written yet", async () => {
