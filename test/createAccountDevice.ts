@@ -3,7 +3,7 @@ import type { LearnerOptions } from "@/dev/scenarios/createLearner";
 import { type AccountOptions, seedAccount } from "@/dev/scenarios/seedAccount";
 import { ProgressRepository, ResponseCache } from "@/services/storage";
 
-/** A device whose stand-in server has the test account and a league. */
+/** A device whose fake server has the test account and a league. */
 export async function createAccountDevice(
   account: AccountOptions = {},
   learner: LearnerOptions = { chapterId: 3, todayXp: 60 }

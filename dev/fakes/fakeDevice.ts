@@ -15,7 +15,7 @@ import { FakeReminders } from "./FakeReminders";
 import { FakeTokenStore } from "./FakeTokenStore";
 import { FakeServer } from "./server";
 
-export const START_TIME = new Date("2027-03-10T15:00:00").getTime();
+const START_TIME = new Date("2027-03-10T15:00:00").getTime();
 
 /** The parts of a phone that outlive an app launch, for tests and benchmarks under Node. */
 export type FakeDevice = {

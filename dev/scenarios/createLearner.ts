@@ -7,6 +7,7 @@ import {
   createEmptyProgress,
   getDayStart,
   type LearnerProgress,
+  listTargetIds,
   mergeChanges,
   type RecentAnswer,
   type ReviewCard,
@@ -72,11 +73,7 @@ function createChapterProgress(
   masteryPct: number,
   now: number
 ): ChapterProgress {
-  const targetIds = chapter.sets.flatMap((set) => [
-    ...set.wordIds,
-    ...set.formItemIds,
-    ...set.sentenceIds,
-  ]);
+  const targetIds = chapter.sets.flatMap(listTargetIds);
   const pointCount = Math.floor((targetIds.length * 2 * masteryPct) / 100);
   const scores = targetIds.map(
     (id, index) => [id, Math.max(0, Math.min(2, pointCount - 2 * index)) as TargetScore] as const
@@ -107,6 +104,7 @@ function createCards(
 
   return uniqueTargets.map((target, index) => {
     const position = (index * CARD_STRIDE) % uniqueTargets.length;
+    // The quadratic residue spreads the other cards unevenly over the next six days.
     const dueInDays = position < dueCount ? 0 : 1 + (((position * position) % 37) % 6);
     return {
       ...createReviewCard(target, now),

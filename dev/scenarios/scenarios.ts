@@ -3,7 +3,7 @@ import type { AccountOptions } from "./seedAccount";
 
 export type Scenario = {
   learner?: LearnerOptions;
-  /** Replaces the server with the in-memory stand-in. Requires `learner`. */
+  /** Replaces the server with a `FakeServer`. Requires `learner`. */
   account?: AccountOptions;
   storageFailure?: "read" | "write";
 };

@@ -1,3 +1,5 @@
+import { memoizeById } from "@/domain/collections";
+
 import { getFormChapterId } from "./formScope";
 import type { ChapterBody, ChapterSummary, Course, CourseSource, Lexicon, Word } from "./types";
 
@@ -8,26 +10,14 @@ function requireFound<Value>(value: Value | undefined, kind: string, id: string 
   return value;
 }
 
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    let value = cache.get(key);
-    if (value === undefined) {
-      value = compute(key);
-      cache.set(key, value);
-    }
-    return value;
-  };
-}
-
 /** Wraps compiled data. The lexicon and each chapter body are loaded once, on first use. */
 export function createCourse(source: CourseSource): Course {
   const { sections, chapters, formRules } = source.index;
-  const getLexicon = memoize<void, Lexicon>(source.loadLexicon);
-  const getWordsById = memoize<void, Map<string, Word>>(
+  const getLexicon = memoizeById<void, Lexicon>(source.loadLexicon);
+  const getWordsById = memoizeById<void, Map<string, Word>>(
     () => new Map(getLexicon().words.map((word) => [word.id, word]))
   );
-  const getPendingRules = memoize((chapterId: number) =>
+  const getPendingRules = memoizeById((chapterId: number) =>
     formRules.filter((rule) => rule.chapterId > chapterId)
   );
 
@@ -35,7 +25,7 @@ export function createCourse(source: CourseSource): Course {
     return requireFound(chapters[chapterId - 1], "chapter", chapterId);
   }
 
-  const getChapterBody = memoize((chapterId: number) => {
+  const getChapterBody = memoizeById((chapterId: number) => {
     if (!getChapter(chapterId).isComplete) {
       throw new Error(`Chapter ${chapterId} is incomplete and has no body`);
     }
@@ -62,10 +52,10 @@ export function createCourse(source: CourseSource): Course {
       getFormChapterId(getPendingRules(chapterId), word, tags) <= chapterId,
     getWord: (wordId) => requireFound(getWordsById().get(wordId), "word", wordId),
     findWord: (wordId) => getWordsById().get(wordId),
-    getChapterWords: memoize((chapterId: number) =>
+    getChapterWords: memoizeById((chapterId: number) =>
       getLexicon().words.filter((word) => word.chapterId === chapterId)
     ),
-    getReachedWords: memoize((chapterId: number) =>
+    getReachedWords: memoizeById((chapterId: number) =>
       getLexicon().words.filter((word) => word.chapterId <= chapterId)
     ),
     getStemIndex: () => getLexicon().stemIndex,

@@ -3,7 +3,7 @@ import { inflectLexeme } from "./inflection";
 import { isNoun } from "./lexeme";
 import type { Lexeme, NounGender } from "./types";
 
-const GENDER_ABBREVIATIONS: Readonly<Record<NounGender, string>> = {
+export const GENDER_ABBREVIATIONS: Readonly<Record<NounGender, string>> = {
   masculine: "m.",
   feminine: "f.",
   neuter: "n.",

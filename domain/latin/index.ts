@@ -6,13 +6,12 @@ export {
   getInflectionClass,
   hasUnpredictableParts,
   isDeponent,
-  isPluralOnly,
   isSemiDeponent,
 } from "./classification";
-export { formatDictionaryEntry } from "./dictionary";
+export { formatDictionaryEntry, GENDER_ABBREVIATIONS } from "./dictionary";
 export { findForm, findForms, inflectLexeme } from "./inflection";
 export { analyzeMalformation } from "./malformation";
 export { foldSpelling, matchesForm, matchesSpelling, normalizeLatin, stripMacra } from "./spelling";
 export { createStemIndex, findLexemeIds } from "./stemIndex";
-export { getTagKey, hasTags, parseTags } from "./tags";
+export { DERIVATION_TAGS, getTagKey, hasAnyTag, hasTags, parseTags } from "./tags";
 export * from "./types";

@@ -1,5 +1,6 @@
+import { memoize } from "@/domain/collections";
+
 import { createAdjectiveParadigm } from "./adjectives/paradigm";
-import { memoize } from "./memoize";
 import { createNounParadigm } from "./nouns/paradigm";
 import {
   createListedParadigm,

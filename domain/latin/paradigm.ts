@@ -1,6 +1,6 @@
 import { getCommonPrefix } from "./spelling";
 import type { Cell, Table } from "./table";
-import { hasTags, parseTags } from "./tags";
+import { DERIVATION_TAGS, hasTags, parseTags } from "./tags";
 import type { Form, FormTable, RegularInflectionClass, Tag } from "./types";
 
 /** One stem combined with one ending table. */
@@ -35,7 +35,7 @@ export function parseOverrides(table: FormTable = {}): Override[] {
   }));
 }
 
-export function removeForms(...tags: Tag[]): Override {
+export function createRemoval(...tags: Tag[]): Override {
   return { tags, spellings: [] };
 }
 
@@ -107,8 +107,6 @@ function applyOverride(forms: Form[], { tags, spellings }: Override, stem: strin
     return createListedForm(form.tags, spellings, form.stem, isIrregular);
   });
 }
-
-const DERIVATION_TAGS: readonly Tag[] = ["comparative", "superlative", "adverb"];
 
 /** Like `hasTags`, but a comparative, superlative or derived adverb must be asked for. */
 export function matchesQuery(form: Form, tags: readonly Tag[]): boolean {

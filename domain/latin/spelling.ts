@@ -1,3 +1,4 @@
+import { hasAnyTag } from "./tags";
 import type { Form, Tag } from "./types";
 
 const LONG_VOWELS = "āēīōūȳĀĒĪŌŪȲ";
@@ -60,7 +61,7 @@ export function matchesSpelling(input: string, spelling: string): boolean {
 /** Accepts any spelling of `form`, and the auxiliary of a compound form in either position. */
 export function matchesForm(input: string, form: Form): boolean {
   const letters = getPlainLetters(input);
-  const canHaveAuxiliary = AUXILIARY_TAGS.some((tag) => form.tags.includes(tag));
+  const canHaveAuxiliary = hasAnyTag(form, AUXILIARY_TAGS);
   const wordOrders = canHaveAuxiliary
     ? [letters, letters.split(" ").reverse().join(" ")]
     : [letters];

@@ -1,5 +1,10 @@
 import { TAGS, type Tag } from "./types";
 
+type Tagged = { readonly tags: readonly Tag[] };
+
+/** The tags of forms that a dictionary can also list as words of their own: bene, melior. */
+export const DERIVATION_TAGS: readonly Tag[] = ["comparative", "superlative", "adverb"];
+
 function sortTags(tags: readonly string[]): Tag[] {
   return TAGS.filter((tag) => tags.includes(tag));
 }
@@ -20,7 +25,7 @@ export function getTagKey(tags: readonly Tag[]): string {
   return sortTags(tags).join("-");
 }
 
-export function hasTags(form: { readonly tags: readonly Tag[] }, tags: readonly Tag[]): boolean {
+export function hasTags(form: Tagged, tags: readonly Tag[]): boolean {
   // Innermost loop of every lookup: without a JIT, a callback or iterator triples its cost.
   for (let index = 0; index < tags.length; index += 1) {
     if (!form.tags.includes(tags[index])) {
@@ -28,4 +33,8 @@ export function hasTags(form: { readonly tags: readonly Tag[] }, tags: readonly 
     }
   }
   return true;
+}
+
+export function hasAnyTag(form: Tagged, tags: readonly Tag[]): boolean {
+  return tags.some((tag) => form.tags.includes(tag));
 }

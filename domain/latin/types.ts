@@ -91,10 +91,7 @@ export const LEXEME_FLAGS = [
   "noImperative",
 ] as const;
 
-export type Case = (typeof CASES)[number];
-export type GrammaticalNumber = (typeof NUMBERS)[number];
 export type Gender = (typeof GENDERS)[number];
-export type Tense = (typeof TENSES)[number];
 export type Tag = (typeof TAGS)[number];
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 export type NounGender = (typeof NOUN_GENDERS)[number];

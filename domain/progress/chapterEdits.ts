@@ -11,8 +11,7 @@ import type {
 
 export const BOSS_ITEM_COUNT = 15;
 export const BOSS_PASS_COUNT = 12;
-export const CHAPTER_TEST_ITEM_COUNT = 10;
-export const CHAPTER_TEST_PASS_COUNT = 8;
+const CHAPTER_TEST_PASS_COUNT = 8;
 
 /** Choosing, listening and identifying are recognition; typing and building are production. */
 export type AnswerMode = "recognition" | "production";

@@ -10,6 +10,7 @@ export {
   getSetMasteryPct,
   getTargetScore,
   isChapterMastered,
+  listTargetIds,
   MASTERY_THRESHOLD_PCT,
 } from "./mastery";
 export { mergeChanges, mergeProgress } from "./merge";

@@ -11,9 +11,13 @@ import type {
 export const MASTERY_THRESHOLD_PCT = 80;
 const MAX_TARGET_SCORE = 2;
 
+export function listTargetIds(set: SetOutline): string[] {
+  return [...set.wordIds, ...set.formItemIds, ...set.sentenceIds];
+}
+
 /** Returns points over possible points in percent, rounded down; 0 when `sets` have no target. */
 function getScorePct({ targetScores }: ChapterProgress, sets: readonly SetOutline[]): number {
-  const targetIds = sets.flatMap((set) => [...set.wordIds, ...set.formItemIds, ...set.sentenceIds]);
+  const targetIds = sets.flatMap(listTargetIds);
   if (targetIds.length === 0) {
     return 0;
   }

@@ -1,3 +1,5 @@
+import { groupByKey } from "@/domain/collections";
+
 import { createChanges } from "./changes";
 import { getMonthKey } from "./localDate";
 import { getCardGroupKey, listRecords } from "./records";
@@ -105,13 +107,10 @@ function mergeLogs(
   current: LearnerProgress["logsByMonth"],
   logs: readonly SessionLog[]
 ): LearnerProgress["logsByMonth"] {
-  const incomingByMonth: Record<string, SessionLog[]> = {};
-  for (const log of logs) {
-    (incomingByMonth[getMonthKey(log.localDate)] ??= []).push(log);
-  }
+  const incomingByMonth = groupByKey(logs, (log) => getMonthKey(log.localDate));
 
   const merged = { ...current };
-  for (const [month, incoming] of Object.entries(incomingByMonth)) {
+  for (const [month, incoming] of incomingByMonth) {
     merged[month] = appendById(current[month] ?? [], incoming);
   }
   return merged;

@@ -4,7 +4,7 @@ import type { FreezePurchase, LearnerProgress, Timestamp } from "@/domain/progre
 export const FREEZE_PRICE_BONES = 50;
 export const MAX_FREEZE_COUNT = 2;
 
-export type FreezeAvailability = "available" | "limitReached" | "insufficientBones";
+type FreezeAvailability = "available" | "limitReached" | "insufficientBones";
 
 /** The part of `Rewards` that decides a purchase. */
 type FreezeBalance = Readonly<{ bones: number; streak: Readonly<{ streakFreezes: number }> }>;

@@ -8,7 +8,7 @@ export const RANKS = [
 
 export type Rank = (typeof RANKS)[number]["rank"];
 
-export type RankProgress = Readonly<{
+type RankProgress = Readonly<{
   rank: Rank;
   /** Null at the highest rank. */
   nextRank: Rank | null;

@@ -1,7 +1,7 @@
 import { toLocalDate } from "@/domain/progress";
 import type { LearnerProgress, SessionKind, SessionLog, Timestamp } from "@/domain/progress";
 
-export type SessionResult = Pick<
+type SessionResult = Pick<
   SessionLog,
   "id" | "kind" | "chapterId" | "correct" | "total" | "startedAt"
 > &

@@ -1,4 +1,5 @@
-import { type Form, GENDERS, MOODS, NUMBERS, PERSONS, type Tag } from "@/domain/latin";
+import { groupByKey } from "@/domain/collections";
+import { CASES, type Form, GENDERS, MOODS, NUMBERS, PERSONS, type Tag } from "@/domain/latin";
 import type { CaseOrder } from "@/domain/progress";
 
 export type FormTable = {
@@ -10,16 +11,8 @@ export type FormTable = {
 
 type PositionedForm = { form: Form; titleTags: Tag[]; rowTags: Tag[]; columnTag?: Tag };
 
-const CASES_BY_ORDER: Record<CaseOrder, Tag[]> = {
-  traditional: [
-    "nominative",
-    "genitive",
-    "dative",
-    "accusative",
-    "ablative",
-    "vocative",
-    "locative",
-  ],
+const CASES_BY_ORDER: Record<CaseOrder, readonly Tag[]> = {
+  traditional: CASES,
   british: ["nominative", "vocative", "accusative", "genitive", "dative", "ablative", "locative"],
 };
 const COLUMN_TAGS: Tag[] = [...GENDERS, ...NUMBERS];
@@ -48,7 +41,7 @@ export function createFormTables(forms: readonly Form[], caseOrder: CaseOrder): 
   });
 }
 
-function positionForm(form: Form, cases: Tag[]): PositionedForm {
+function positionForm(form: Form, cases: readonly Tag[]): PositionedForm {
   const findTag = (candidates: readonly Tag[]): Tag | undefined =>
     form.tags.find((tag) => candidates.includes(tag));
   const omitTags = (...omitted: (Tag | undefined)[]): Tag[] =>
@@ -81,10 +74,5 @@ function groupByTags(
   entries: PositionedForm[],
   getTags: (entry: PositionedForm) => Tag[]
 ): PositionedForm[][] {
-  const groups = new Map<string, PositionedForm[]>();
-  for (const entry of entries) {
-    const key = getTags(entry).join();
-    groups.set(key, [...(groups.get(key) ?? []), entry]);
-  }
-  return [...groups.values()];
+  return [...groupByKey(entries, (entry) => getTags(entry).join()).values()];
 }

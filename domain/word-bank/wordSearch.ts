@@ -5,7 +5,7 @@ import { findLexemeIds, normalizeLatin, type StemIndex, stripMacra } from "@/dom
 
 export const MAX_QUERY_LENGTH = 40;
 
-export type WordSearch = {
+type WordSearch = {
   /** Matches lemmas, inflected forms and meanings, best first. Fast enough for every keystroke. */
   findMatches: (query: string) => Word[];
   /** Tolerates typos. It is slow without a JIT, so call it debounced and only when nothing matched. */

@@ -4,9 +4,9 @@ import { CHAPTER_IDS } from "./syllabus";
 /** Parses `12`, `9-16` or a comma-separated list of both. */
 export function parseChapterIds(text: string): number[] {
   const ranges = text.split(",").map((range) => {
-    const [, first, last = first] = (/^(\d+)(?:-(\d+))?$/.exec(range.trim()) ?? [])
-      .filter(Boolean)
-      .map(Number);
+    const match = /^(\d+)(?:-(\d+))?$/.exec(range.trim());
+    const first = Number(match?.[1]);
+    const last = Number(match?.[2] ?? first);
     if (!CHAPTER_IDS.includes(first) || !CHAPTER_IDS.includes(last) || first > last) {
       throw new Error(
         `--chapter expects ids from 1 to ${CHAPTER_IDS.length}, such as 12, 9-16 or 9,12; found "${text}"`

@@ -1,5 +1,5 @@
 export const SECTION_COUNT = 13;
-export const CHAPTERS_PER_SECTION = 8;
+const CHAPTERS_PER_SECTION = 8;
 export const WORDS_PER_SET = 5;
 
 export const CHAPTER_IDS = createSequence(SECTION_COUNT * CHAPTERS_PER_SECTION);

@@ -1,11 +1,11 @@
 import { hasFlag } from "../lexeme";
 import {
   createIrregularParadigm,
+  createRemoval,
   createUninflectedParadigm,
-  parseOverrides,
-  removeForms,
   type Override,
   type Paradigm,
+  parseOverrides,
 } from "../paradigm";
 import type { Table } from "../table";
 import type { Lexeme } from "../types";
@@ -66,16 +66,16 @@ export function createAdjectiveParadigm(lexeme: Lexeme): Paradigm {
   const [lemma] = parts;
   const declension = inferDeclension(lexeme);
   const { inflectionClass, stem, isPluralOnly } = declension;
-  const overrides = inflectionClass === "adjective-3-consonant" ? [removeForms("adverb")] : [];
+  const overrides = inflectionClass === "adjective-3-consonant" ? [createRemoval("adverb")] : [];
   overrides.push(...getExceptionOverrides(lemma, stem));
   if (isPluralOnly) {
-    overrides.push(removeForms("singular"));
+    overrides.push(createRemoval("singular"));
   }
   if (isPluralOnly || hasFlag(lexeme, "noAdverb")) {
-    overrides.push(removeForms("adverb"));
+    overrides.push(createRemoval("adverb"));
   }
   if (ADJECTIVES_WITHOUT_VOCATIVE.has(lemma)) {
-    overrides.push(removeForms("vocative"));
+    overrides.push(createRemoval("vocative"));
   }
   const positive = { stem, table: getPositiveTable(lemma, declension) };
   const blocks = [positive, ...createComparisonBlocks(lexeme, declension)];

@@ -2,12 +2,12 @@ import { hasFlag } from "../lexeme";
 import {
   createIrregularParadigm,
   createListedParadigm,
+  createRemoval,
   createUninflectedParadigm,
   generateForms,
-  parseOverrides,
-  removeForms,
   type Override,
   type Paradigm,
+  parseOverrides,
 } from "../paradigm";
 import { createCaseTable } from "../table";
 import type { Form, Lexeme } from "../types";
@@ -52,9 +52,9 @@ function getClassOverrides(lexeme: Lexeme, { inflectionClass, stem }: Declension
   }
   if (inflectionClass === "noun-5" && lemma !== "rēs" && lemma !== "diēs") {
     return [
-      removeForms("genitive", "plural"),
-      removeForms("dative", "plural"),
-      removeForms("ablative", "plural"),
+      createRemoval("genitive", "plural"),
+      createRemoval("dative", "plural"),
+      createRemoval("ablative", "plural"),
     ];
   }
   return [];
@@ -101,9 +101,9 @@ function createWordParadigm(lexeme: Lexeme): Paradigm {
     ...getExceptionOverrides(lemma, stem),
   ];
   if (declension.isPluralOnly) {
-    overrides.push(removeForms("singular"));
+    overrides.push(createRemoval("singular"));
   } else if (isSingularOnly(lexeme)) {
-    overrides.push(removeForms("plural"));
+    overrides.push(createRemoval("plural"));
   }
   if (hasFlag(lexeme, "locative") || NOUNS_WITH_LOCATIVE.has(lemma)) {
     overrides.push(createLocative(declension));

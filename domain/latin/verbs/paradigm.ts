@@ -1,7 +1,9 @@
+import { memoize } from "@/domain/collections";
+
 import { hasFlag } from "../lexeme";
-import { memoize } from "../memoize";
-import { parseOverrides, removeForms, type Block, type Paradigm } from "../paradigm";
+import { type Block, createRemoval, type Paradigm, parseOverrides } from "../paradigm";
 import type { Table } from "../table";
+import { hasAnyTag } from "../tags";
 import type { Lexeme, Tag } from "../types";
 import { findDefectiveParadigm } from "./defective";
 import {
@@ -41,7 +43,7 @@ const PERSONAL_TAGS: readonly Tag[] = [
 /** Keeps the third person singular, the infinitives, and the neuter nominative and accusative. */
 const getImpersonalTable = memoize((table: Table): Table =>
   table
-    .filter((cell) => !cell.tags.some((tag) => PERSONAL_TAGS.includes(tag)))
+    .filter((cell) => !hasAnyTag(cell, PERSONAL_TAGS))
     .map((cell) => (cell.ending.endsWith(" esse") ? { ...cell, suffixes: [cell.ending] } : cell))
 );
 
@@ -183,13 +185,13 @@ export function createVerbParadigm(lexeme: Lexeme): Paradigm {
   const stems = parsePrincipalParts(parts);
   const overrides = parseOverrides(findIrregularForms(parts[0], stems.presentStem));
   if (hasFlag(lexeme, "noImperative")) {
-    overrides.push(removeForms("imperative"));
+    overrides.push(createRemoval("imperative"));
   }
   if (hasFlag(lexeme, "thirdPersonPassive")) {
-    overrides.push(removeForms("passive", "first"), removeForms("passive", "second"));
+    overrides.push(createRemoval("passive", "first"), createRemoval("passive", "second"));
   }
   if (hasFlag(lexeme, "thirdPersonOnly")) {
-    overrides.push(removeForms("first"), removeForms("second"), removeForms("imperative"));
+    overrides.push(createRemoval("first"), createRemoval("second"), createRemoval("imperative"));
   }
   return {
     inflectionClass: getVerbClass(stems),

@@ -1,4 +1,5 @@
-import { memoize } from "../memoize";
+import { memoize } from "@/domain/collections";
+
 import { createTaggedTable, type Table } from "../table";
 import type { RegularInflectionClass } from "../types";
 import {

@@ -31,10 +31,10 @@ export function prefixRow(prefix: string, row: string): string {
 }
 
 export function createNominalTables(nominative: string, participleSign: string): NominalTables {
-  const oblique = (row: string): string => prefixRow(participleSign, row);
-  const masculine = `${nominative} ${oblique("is ī em e/ī")} ${nominative} | ${oblique("ēs ium ibus ēs/īs ibus ēs")}`;
-  const neuterSingular = `${nominative} ${oblique("is ī")} ${nominative} ${oblique("e/ī")} ${nominative}`;
-  const neuter = `${neuterSingular} | ${oblique("ia ium ibus ia ibus ia")}`;
+  const addSign = (row: string): string => prefixRow(participleSign, row);
+  const masculine = `${nominative} ${addSign("is ī em e/ī")} ${nominative} | ${addSign("ēs ium ibus ēs/īs ibus ēs")}`;
+  const neuterSingular = `${nominative} ${addSign("is ī")} ${nominative} ${addSign("e/ī")} ${nominative}`;
+  const neuter = `${neuterSingular} | ${addSign("ia ium ibus ia ibus ia")}`;
   const addGerundSign = (ending: string): string => participleSign.replace("nt", "nd") + ending;
   const gerundRows = {
     "gerund genitive": "ī",

@@ -9,6 +9,7 @@ import {
   type Form,
   GENDERS,
   getDisplayTags,
+  hasAnyTag,
   hasTags,
   inflectLexeme,
   matchesForm,
@@ -20,7 +21,7 @@ import {
 import { assertKnownTerms, parseSelector } from "../dictionary/selectors";
 import { shuffleByKey } from "../shuffleByKey";
 import { splitTerms } from "../source/notation";
-import { hasAnyTag, isFormIntroduced, type Scope } from "../tokens/scope";
+import { isFormIntroduced, type Scope } from "../tokens/scope";
 
 /** A form that a drill can ask for. */
 export type DrillCell = Omit<FormItem, "id" | "chapterId">;
@@ -97,14 +98,14 @@ function selectForms(word: Word, selector: FormSelector, scope: Scope): Form[] {
     (form) =>
       selectsTags(selector, form.tags) &&
       !getDisplayTags(word, form.tags).some(isOptIn) &&
-      !(isFiniteForm(form) && hasAnyTag({ form }, ["feminine", "neuter"])) &&
+      !(isFiniteForm(form) && hasAnyTag(form, ["feminine", "neuter"])) &&
       isFormIntroduced(scope, word, form.tags) &&
       !matchesForm(word.lemma, form)
   );
 }
 
 function isFiniteForm(form: Form): boolean {
-  return hasAnyTag({ form }, PERSONS);
+  return hasAnyTag(form, PERSONS);
 }
 
 function createCell(word: Word, form: Form): DrillCell {
@@ -132,8 +133,7 @@ function expandPair(pair: string, selector: FormSelector, scope: Scope): DrillCe
   }
 
   const nounForms = inflectLexeme(noun).filter(
-    (form) =>
-      !hasAnyTag({ form }, ["vocative", "locative"]) && isFormIntroduced(scope, noun, form.tags)
+    (form) => !hasAnyTag(form, ["vocative", "locative"]) && isFormIntroduced(scope, noun, form.tags)
   );
   return selectForms(adjective, selector, scope).flatMap((form) => {
     const nounForm = nounForms.find(({ tags }) => hasTags(form, [...tags, gender]));

@@ -42,10 +42,10 @@ export function pickFormItems(
         );
         return items;
       }
-      const isFresh = (cell: DrillCell): boolean =>
+      const isPreferred = (cell: DrillCell): boolean =>
         getWordCost(cell, sets, setIndex) < COSTS.laterSetWord &&
         !items.some((item) => item.form === cell.form);
-      const cells = queue.find((drill) => drill.some(isFresh)) ?? queue[0];
+      const cells = queue.find((drill) => drill.some(isPreferred)) ?? queue[0];
       const costs = cells.map(
         (cell) => getWordCost(cell, sets, setIndex) + getRepetitionCost(cell, items)
       );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { GrammarUnit, Language, TableReference } from "@/domain/course";
-import { findForms, MOODS, type Tag, VOICES } from "@/domain/latin";
+import { findForms, hasAnyTag, MOODS, type Tag, VOICES } from "@/domain/latin";
 
 import { catchError, checkCount } from "../source/errors";
 import { expandTag, localizedSchema, splitTerms } from "../source/notation";
@@ -65,13 +65,12 @@ function parseTableReference(text: string, scope: Scope): TableReference {
   }
 
   const tags = abbreviations.map(expandTag);
-  const namesAny = (group: readonly Tag[]): boolean => group.some((tag) => tags.includes(tag));
-  if (word.pos === "verb" && !namesAny(MOODS)) {
+  if (word.pos === "verb" && !hasAnyTag({ tags }, MOODS)) {
     tags.push("indicative");
   }
   if (
-    namesAny(FINITE_MOODS) &&
-    !namesAny(VOICES) &&
+    hasAnyTag({ tags }, FINITE_MOODS) &&
+    !hasAnyTag({ tags }, VOICES) &&
     findForms(word, [...tags, "active"]).length > 0
   ) {
     tags.push("active");

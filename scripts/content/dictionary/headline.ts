@@ -1,9 +1,10 @@
 import type { GovernedCase } from "@/domain/course";
 import {
+  GENDER_ABBREVIATIONS,
   type Lexeme,
   LEXEME_FLAGS,
   type LexemeFlag,
-  type NounGender,
+  NOUN_GENDERS,
   type PartOfSpeech,
 } from "@/domain/latin";
 
@@ -13,12 +14,6 @@ type Headline = Pick<Lexeme, "principalParts" | "alternativeParts" | "gender" | 
   governedCases: GovernedCase[];
 };
 
-const GENDERS: Record<string, NounGender> = {
-  "m.": "masculine",
-  "f.": "feminine",
-  "n.": "neuter",
-  "m./f.": "common",
-};
 const GOVERNED_CASES: GovernedCase[] = ["genitive", "dative", "accusative", "ablative"];
 const GENDER_PATTERN = /\s(m\.\/f\.|[mfn]\.)(?:\s+pl\.)?\s*$/;
 const PRINCIPAL_PART_PATTERN = /^(-|-?\p{L}+( \p{L}+)*)$/u;
@@ -57,7 +52,7 @@ export function parseHeadline(text: string, pos: PartOfSpeech): Headline {
   return {
     principalParts,
     alternativeParts: alternativeParts.length > 0 ? alternativeParts : undefined,
-    gender: genderText === undefined ? undefined : GENDERS[genderText],
+    gender: NOUN_GENDERS.find((gender) => GENDER_ABBREVIATIONS[gender] === genderText),
     flags: flags.size > 0 ? [...flags] : undefined,
     governedCases,
   };

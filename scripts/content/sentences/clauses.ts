@@ -128,7 +128,7 @@ function checkElements({ kind, children }: Clause, report: ReportError): void {
 
 /** The written order has to pass the rules that the learner's order is checked by. */
 function checkOrder({ kind, children }: Clause, report: ReportError): void {
-  const canPrecedeLeader = (child: Phrase | Clause): boolean =>
+  const canPrecedeLeadingPhrase = (child: Phrase | Clause): boolean =>
     child.type === "phrase" &&
     (child.position !== "free" || (kind === "subordinate" && child.element === "subject"));
   for (const [index, child] of children.entries()) {
@@ -138,7 +138,7 @@ function checkOrder({ kind, children }: Clause, report: ReportError): void {
     if (child.position === "postpositive" && index === 0) {
       report(`"${child.text}" cannot start its clause`);
     }
-    if (child.position === "leading" && !children.slice(0, index).every(canPrecedeLeader)) {
+    if (child.position === "leading" && !children.slice(0, index).every(canPrecedeLeadingPhrase)) {
       report(
         `"${child.text}" must start its clause; open a new group before it, or keep it inside a tile`
       );

@@ -4,7 +4,7 @@ import type { Tag } from "@/domain/latin";
 import { checkCount } from "../source/errors";
 import { splitList } from "../source/notation";
 import type { SourceLine } from "../source/passages";
-import { analyzeLine, type OpenToken } from "../tokens/resolveTokens";
+import { analyzeLine, type UnresolvedToken } from "../tokens/resolveTokens";
 import type { Candidate, Scope } from "../tokens/scope";
 import { formatTile } from "./phrases";
 
@@ -35,7 +35,7 @@ export function compileDistractors(line: SourceLine, phrases: Phrase[], scope: S
   return [...new Set(distractors)];
 }
 
-function canReplace(tokens: OpenToken[], phrase: Phrase, phrases: Phrase[]): boolean {
+function canReplace(tokens: UnresolvedToken[], phrase: Phrase, phrases: Phrase[]): boolean {
   const hasAddress = phrases.some(({ element }) => element === "address");
   return (
     tokens.length === phrase.tokens.length &&

@@ -1,9 +1,9 @@
 import type { ClauseKind, Phrase, SentenceElement } from "@/domain/course";
-import { CASES, PERSONS, type Tag } from "@/domain/latin";
+import { CASES, hasAnyTag, type PartOfSpeech, PERSONS, type Tag } from "@/domain/latin";
 
 import type { ReportError } from "../source/errors";
-import { analyzeLine, type OpenToken, resolveTokens } from "../tokens/resolveTokens";
-import { type Candidate, hasAnyTag, preferCandidates, type Scope } from "../tokens/scope";
+import { analyzeLine, type UnresolvedToken, resolveTokens } from "../tokens/resolveTokens";
+import { type Candidate, preferCandidates, type Scope } from "../tokens/scope";
 import { isCapitalized } from "../tokens/tokenize";
 import type { PhraseNode } from "./annotation";
 
@@ -14,14 +14,14 @@ const SUBJECT_CASES: Partial<Record<ClauseKind, Tag>> = {
   ablativeAbsolute: "ablative",
 };
 
-const matchTags =
-  (...tags: Tag[]): CandidateTest =>
-  (candidate) =>
-    hasAnyTag(candidate, tags);
-const matchPos =
-  (...partsOfSpeech: string[]): CandidateTest =>
-  ({ word }) =>
-    partsOfSpeech.includes(word.pos);
+function matchTags(...tags: Tag[]): CandidateTest {
+  return ({ form }) => hasAnyTag(form, tags);
+}
+
+function matchPos(...partsOfSpeech: PartOfSpeech[]): CandidateTest {
+  return ({ word }) => partsOfSpeech.includes(word.pos);
+}
+
 const matchAny: CandidateTest = () => true;
 const isNominal = matchPos("noun", "properNoun", "pronoun");
 const isIndeclinable: CandidateTest = (candidate) =>
@@ -60,7 +60,7 @@ export function compilePhrase(
 }
 
 /** Drops punctuation and any capital that only marks the start of a sentence. */
-export function formatTile(tokens: OpenToken[]): string {
+export function formatTile(tokens: UnresolvedToken[]): string {
   return tokens
     .map(({ text, candidates }) =>
       candidates.some(({ spelling }) => isCapitalized(spelling)) ? text : text.toLowerCase()
@@ -123,15 +123,15 @@ function getPredicateTests(clauseKind: ClauseKind): CandidateTest[] {
 }
 
 /** Picks the head of a tile, narrows its candidates in place and returns its index. */
-function narrowHead(tokens: OpenToken[], isHeadForm: CandidateTest): number {
+function narrowHead(tokens: UnresolvedToken[], isHeadForm: CandidateTest): number {
   // In "dominī fīlius", a word that can be a genitive attribute is the less likely head.
-  const getRank = ({ candidates }: OpenToken): number =>
+  const getRank = ({ candidates }: UnresolvedToken): number =>
     (candidates.some(isNominal) ? 0 : 2) + (candidates.some(matchTags("genitive")) ? 1 : 0);
-  const [head, rival] = tokens
+  const [head, alternativeHead] = tokens
     .filter((token) => token.candidates.some(isHeadForm))
     .sort((left, right) => getRank(left) - getRank(right));
   // In "dominī servī", either word can be the attribute, so neither is narrowed.
-  const isUncertain = rival && getRank(head) === 1 && getRank(rival) === 1;
+  const isUncertain = alternativeHead && getRank(head) === 1 && getRank(alternativeHead) === 1;
   if (!isUncertain) {
     head.candidates = head.candidates.filter(isHeadForm);
   }

@@ -1,17 +1,21 @@
-import { analyzeForm, analyzeLexemeForm, getDisplayTags, hasTags, type Tag } from "@/domain/latin";
+import {
+  analyzeForm,
+  analyzeLexemeForm,
+  DERIVATION_TAGS,
+  getDisplayTags,
+  hasAnyTag,
+  hasTags,
+} from "@/domain/latin";
 
 import { expandTag, isTagAbbreviation, splitTerms } from "../source/notation";
 import {
   type Candidate,
-  hasAnyTag,
   isShortForm,
   preferCandidates,
   restrictToScope,
   type Scope,
 } from "./scope";
 import { isCapitalized, type SourceToken } from "./tokenize";
-
-const DERIVATION_TAGS: Tag[] = ["adverb", "comparative", "superlative"];
 
 type LookupOptions = { wordId?: string; requireMacra?: boolean };
 
@@ -26,7 +30,7 @@ export function lookUpSpelling(
       analyzeForm(
         text,
         stemIndex,
-        (id) => (id === (wordId ?? id) ? wordsById.get(id) : undefined),
+        (id) => (wordId === undefined || id === wordId ? wordsById.get(id) : undefined),
         { requireMacra }
       ).flatMap((analysis) => {
         const word = wordsById.get(analysis.lexemeId);
@@ -108,9 +112,9 @@ function isOwnEntryOf({ word: entry }: Candidate, base: Candidate): boolean {
   }
   return (
     entry.id !== base.word.id &&
-    hasAnyTag(base, DERIVATION_TAGS) &&
+    hasAnyTag(base.form, DERIVATION_TAGS) &&
     analyzeLexemeForm(entry.lemma, base.word).some((analysis) =>
-      hasAnyTag(analysis, DERIVATION_TAGS)
+      hasAnyTag(analysis.form, DERIVATION_TAGS)
     )
   );
 }

@@ -1,9 +1,9 @@
 import type { Word } from "@/domain/course";
-import { CASES, hasTags, NUMBERS, PERSONS, type Tag } from "@/domain/latin";
+import { CASES, hasAnyTag, hasTags, NUMBERS, PERSONS, type Tag } from "@/domain/latin";
 
 import type { ReportError } from "../source/errors";
-import type { OpenToken } from "./resolveTokens";
-import { type Candidate, hasAnyTag, preferCandidates } from "./scope";
+import type { UnresolvedToken } from "./resolveTokens";
+import { type Candidate, preferCandidates } from "./scope";
 import { areAdjacent } from "./tokenize";
 
 /** Plain lemmas of the prepositions that are never adverbs and never follow their noun. */
@@ -31,7 +31,7 @@ const STRICT_PREPOSITIONS = new Set([
 const AGREEMENT_TAGS: readonly Tag[] = [...CASES, ...NUMBERS];
 
 /** Narrows the candidates of each preposition and of its object in place, and reports a wrong case. */
-export function narrowPrepositionalPhrases(tokens: OpenToken[], report: ReportError): void {
+export function narrowPrepositionalPhrases(tokens: UnresolvedToken[], report: ReportError): void {
   for (const [index, token] of tokens.entries()) {
     const preposition = token.candidates.find(({ word }) => isStrictPreposition(word))?.word;
     const object = getNextToken(tokens, index);
@@ -53,7 +53,7 @@ export function narrowPrepositionalPhrases(tokens: OpenToken[], report: ReportEr
     } else if (otherCandidates.length === 0) {
       // "in eō" and "ā quō" are never the adverbs of that spelling.
       object.candidates = preferCandidates(objectCandidates, (candidate) =>
-        hasAnyTag(candidate, CASES)
+        hasAnyTag(candidate.form, CASES)
       );
       narrowToAdjective(getNextToken(tokens, index + 1), object);
     }
@@ -64,24 +64,24 @@ function isStrictPreposition(word: Word): boolean {
   return word.pos === "preposition" && STRICT_PREPOSITIONS.has(word.lemmaPlain);
 }
 
-function getNextToken(tokens: OpenToken[], index: number): OpenToken | undefined {
+function getNextToken(tokens: UnresolvedToken[], index: number): UnresolvedToken | undefined {
   const next = tokens.at(index + 1);
   return next && areAdjacent(tokens[index], next) ? next : undefined;
 }
 
 /** A genitive attribute, an adverb or an indeclinable word can stand before the object. */
 function canFollow(candidate: Candidate, preposition: Word): boolean {
-  if (hasAnyTag(candidate, CASES)) {
-    return hasAnyTag(candidate, [...preposition.governedCases, "genitive"]);
+  if (hasAnyTag(candidate.form, CASES)) {
+    return hasAnyTag(candidate.form, [...preposition.governedCases, "genitive"]);
   }
   return (
-    !hasAnyTag(candidate, [...PERSONS, "infinitive"]) &&
+    !hasAnyTag(candidate.form, [...PERSONS, "infinitive"]) &&
     !["conjunction", "preposition"].includes(candidate.word.pos)
   );
 }
 
 /** In "in magnīs silvīs", the noun has the case and number of the adjective. */
-function narrowToAdjective(noun: OpenToken | undefined, adjective: OpenToken): void {
+function narrowToAdjective(noun: UnresolvedToken | undefined, adjective: UnresolvedToken): void {
   if (!noun?.candidates.every(({ word }) => word.pos === "noun")) {
     return;
   }

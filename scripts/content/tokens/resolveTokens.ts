@@ -1,17 +1,21 @@
 import type { Token } from "@/domain/course";
+import { hasAnyTag } from "@/domain/latin";
 
 import { catchError, type ReportError } from "../source/errors";
 import type { SourceLine } from "../source/passages";
 import { findCandidates, getWordIds, lookUpSpelling } from "./candidates";
 import { narrowPrepositionalPhrases } from "./prepositions";
-import { type Candidate, hasAnyTag, preferCandidates, type Scope } from "./scope";
+import { type Candidate, preferCandidates, type Scope } from "./scope";
 import { areAdjacent, type SourceToken, tokenizeLatin } from "./tokenize";
 
 /** A token that context can still narrow. It has no candidates if its error is already reported. */
-export type OpenToken = SourceToken & { candidates: Candidate[] };
+export type UnresolvedToken = SourceToken & { candidates: Candidate[] };
 
 /** Looks up every word of `line` within `scope`, and reports those that do not fit. */
-export function analyzeLine(line: SourceLine, scope: Scope): { la: string; tokens: OpenToken[] } {
+export function analyzeLine(
+  line: SourceLine,
+  scope: Scope
+): { la: string; tokens: UnresolvedToken[] } {
   const { la, tokens: sourceTokens } = tokenizeLatin(line.text);
   const tokens = joinCompounds(sourceTokens, scope).map((token) => ({
     ...token,
@@ -26,14 +30,14 @@ export function analyzeLine(line: SourceLine, scope: Scope): { la: string; token
 }
 
 /** Settles each token on one word, and reports those that still fit several. */
-export function resolveTokens(tokens: OpenToken[], report: ReportError): Token[] {
+export function resolveTokens(tokens: UnresolvedToken[], report: ReportError): Token[] {
   return tokens.map((token, index) => {
     const isJoinedLeft = index > 0 && areAdjacent(tokens[index - 1], token);
     const isJoinedRight = index + 1 < tokens.length && areAdjacent(token, tokens[index + 1]);
     const canBeAddress = tokens.length > 1 && !isJoinedLeft && !isJoinedRight;
     const nonVocative = preferCandidates(
       token.candidates,
-      (candidate) => !hasAnyTag(candidate, ["vocative"])
+      (candidate) => !hasAnyTag(candidate.form, ["vocative"])
     );
 
     const wordIds = getWordIds(nonVocative);

@@ -68,10 +68,6 @@ export function preferCandidates(
   return preferred.length > 0 ? preferred : candidates;
 }
 
-export function hasAnyTag({ form }: Pick<Candidate, "form">, tags: readonly Tag[]): boolean {
-  return tags.some((tag) => form.tags.includes(tag));
-}
-
 function isExempt(word: Word, scope: Scope): boolean {
   return scope.exemptDictionary.wordsById.has(word.id);
 }

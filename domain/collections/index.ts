@@ -1,0 +1,2 @@
+export { groupByKey } from "./groupByKey";
+export { memoize, memoizeById } from "./memoize";
