@@ -28,27 +28,27 @@ type BossHeaderProps = {
   isHit: boolean;
 };
 
-const RECOIL_DEGREES = 22;
+const SHAKE_DEGREES = 22;
 
 export function BossHeader({ chapterId, answeredItems, isHit }: BossHeaderProps): ReactNode {
   const { t } = useTranslation();
   const section = useServices().course.getSectionOfChapter(chapterId);
   const correctCount = answeredItems.filter((answeredItem) => answeredItem.isCorrect).length;
-  const recoilDegrees = useSharedValue(0);
-  const recoilStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${recoilDegrees.get()}deg` }],
+  const shakeDegrees = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${shakeDegrees.get()}deg` }],
   }));
 
   useEffect(() => {
     if (isHit) {
-      recoilDegrees.set(
+      shakeDegrees.set(
         withSequence(
-          withTiming(RECOIL_DEGREES, { duration: 90 }),
+          withTiming(SHAKE_DEGREES, { duration: 90 }),
           withSpring(0, { duration: 450, dampingRatio: 0.3 })
         )
       );
     }
-  }, [isHit, recoilDegrees]);
+  }, [isHit, shakeDegrees]);
 
   return (
     <>
@@ -61,7 +61,7 @@ export function BossHeader({ chapterId, answeredItems, isHit }: BossHeaderProps)
           </Text>
           <BattleMeter correctCount={correctCount} answeredCount={answeredItems.length} />
         </View>
-        <Animated.View style={recoilStyle}>
+        <Animated.View style={shakeStyle}>
           <BossEmblem sectionId={section.id} size={60} />
         </Animated.View>
       </Card>

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { SPACING } from "@/constants/layout";
+import { useTimeout } from "@/hooks/useTimeout";
 
 type DoubleTapGuardProps = { children: ReactNode };
 
@@ -11,10 +12,7 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
 export function DoubleTapGuard({ children }: DoubleTapGuardProps): ReactNode {
   const [isEnabled, setIsEnabled] = useState(false);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
 
   return (
     <View style={{ gap: SPACING.sm, pointerEvents: isEnabled ? "auto" : "none" }}>{children}</View>

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { BossCard } from "@/components/boss";
 import { Button } from "@/components/button";
-import { GroupedList, ListRow, RowBadge } from "@/components/grouped-list";
-import { Icon } from "@/components/icon";
+import { GroupedList, ListRow, RowIcon } from "@/components/grouped-list";
+import { getSessionHref } from "@/components/navigation";
 import { BackHeader, Screen } from "@/components/screen";
 import type { ChapterSummary } from "@/domain/course";
 import { BOSS_ITEM_COUNT, BOSS_PASS_COUNT, isChapterMastered } from "@/domain/progress";
@@ -35,7 +35,7 @@ export function BossChapter({ chapter }: BossChapterProps): ReactNode {
   const footer = (
     <Button
       label={t(isMastered ? "chapter.boss.again" : "chapter.boss.start")}
-      onPress={() => router.navigate(`/exercise?kind=boss&chapterId=${chapterId}`)}
+      onPress={() => router.navigate(getSessionHref({ kind: "boss", chapterId }))}
     />
   );
 
@@ -55,13 +55,9 @@ export function BossChapter({ chapter }: BossChapterProps): ReactNode {
         <ListRow
           title={t("chapter.boss.practise")}
           subtitle={t("words.filter.range", { first: section.chapterIds[0], last: chapterId - 1 })}
-          leading={
-            <RowBadge>
-              <Icon name="repeat" size={20} color="info" />
-            </RowBadge>
-          }
+          leading={<RowIcon name="repeat" />}
           onPress={() =>
-            router.navigate(`/exercise?kind=practice&chapterIds=${section.chapterIds.join()}`)
+            router.navigate(getSessionHref({ kind: "practice", chapterIds: section.chapterIds }))
           }
         />
       </GroupedList>

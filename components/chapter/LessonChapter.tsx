@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { GroupedList, ListRow } from "@/components/grouped-list";
 import { MascotRow } from "@/components/learner-mascot";
+import { getSessionHref } from "@/components/navigation";
 import { ProgressRing } from "@/components/progress-ring";
 import { BackHeader, Screen } from "@/components/screen";
 import { MessageText } from "@/components/speech-bubble";
@@ -49,7 +50,7 @@ export function LessonChapter({ chapter }: LessonChapterProps): ReactNode {
   function openSet({ id }: ExerciseSet): void {
     router.navigate(
       isGrammarSeen
-        ? `/exercise?kind=lesson&chapterId=${chapterId}&setId=${id}`
+        ? getSessionHref({ kind: "lesson", chapterId, setId: id })
         : `/chapter/${chapterId}/grammar?setId=${id}`
     );
   }
@@ -104,7 +105,7 @@ export function LessonChapter({ chapter }: LessonChapterProps): ReactNode {
           <ListRow
             title={t("chapter.testTitle")}
             subtitle={t("chapter.testNote")}
-            onPress={() => router.navigate(`/exercise?kind=chapterTest&chapterId=${chapterId}`)}
+            onPress={() => router.navigate(getSessionHref({ kind: "chapterTest", chapterId }))}
           />
         )}
       </GroupedList>

@@ -2,8 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GroupedList, ListRow, RowBadge } from "@/components/grouped-list";
-import { Icon } from "@/components/icon";
+import { GroupedList, ListRow, RowIcon } from "@/components/grouped-list";
 import type { ChapterSummary } from "@/domain/course";
 import { useServices } from "@/hooks/useServices";
 import { useSetting } from "@/hooks/useSetting";
@@ -22,22 +21,14 @@ export function MaterialList({ chapter }: MaterialListProps): ReactNode {
       <ListRow
         title={t("chapter.grammar")}
         subtitle={grammarUnits.map((unit) => unit.title[language]).join(" · ")}
-        leading={
-          <RowBadge>
-            <Icon name="bulb" size={20} color="info" />
-          </RowBadge>
-        }
+        leading={<RowIcon name="bulb" />}
         onPress={() => router.navigate(`/chapter/${chapter.id}/grammar`)}
       />
       {text && (
         <ListRow
           title={t("chapter.readText")}
           subtitle={text.title.la}
-          leading={
-            <RowBadge>
-              <Icon name="book" size={20} color="info" />
-            </RowBadge>
-          }
+          leading={<RowIcon name="book" />}
           onPress={() => router.navigate(`/chapter/${chapter.id}/reading`)}
         />
       )}

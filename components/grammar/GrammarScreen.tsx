@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/button";
+import { getSessionHref } from "@/components/navigation";
 import { BackHeader, Screen } from "@/components/screen";
 import type { ChapterSummary } from "@/domain/course";
 import { markGrammarSeen } from "@/domain/progress";
@@ -23,11 +24,11 @@ export function GrammarScreen({ chapter, setId }: GrammarScreenProps): ReactNode
   const chapterId = chapter.id;
   const { grammarUnits } = useServices().course.getChapterBody(chapterId);
   const editProgress = useProgressStore((state) => state.editProgress);
-  const setNumber = chapter.sets.findIndex((set) => set.id === setId) + 1;
-  const footer = setNumber > 0 && (
+  const set = chapter.sets.find(({ id }) => id === setId);
+  const footer = set && (
     <Button
-      label={t("chapter.toExercises", { setNumber })}
-      onPress={() => router.replace(`/exercise?kind=lesson&chapterId=${chapterId}&setId=${setId}`)}
+      label={t("chapter.toExercises", { setNumber: chapter.sets.indexOf(set) + 1 })}
+      onPress={() => router.replace(getSessionHref({ kind: "lesson", chapterId, setId: set.id }))}
     />
   );
 

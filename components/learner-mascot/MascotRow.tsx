@@ -14,7 +14,7 @@ const MAX_MASCOT_SIZE = 116;
 const MASCOT_WIDTH_FRACTION = 0.28;
 const STACKED_MASCOT_SIZE = 72;
 
-/** The mascot with a speech bubble to his right, or above him when the text is large. */
+/** The mascot with a speech bubble to its right, or above it when the text is large. */
 export function MascotRow({ pose, onPress, children }: MascotRowProps): ReactNode {
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();

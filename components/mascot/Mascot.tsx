@@ -1,8 +1,9 @@
-import { memo, useEffect, useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
 import { getTapReaction, POSE_DEFINITIONS, TAP_GESTURES, type MascotPose } from "@/domain/mascot";
 import type { Rank } from "@/domain/rewards";
+import { useTimeout } from "@/hooks/useTimeout";
 
 import { Joint, Mirrored, type Rig } from "./Joint";
 import { ACCESSORIES } from "./layers/accessories";
@@ -22,7 +23,7 @@ type MascotProps = {
   rank?: Rank;
   /** Keeps the helmet of the boss pose on in any other pose. */
   hasHelmet?: boolean;
-  /** Makes him point to the left instead of the right. A pose with a floating symbol is never mirrored. */
+  /** Flips the drawing horizontally. A pose with a floating symbol is never mirrored. */
   isMirrored?: boolean;
 };
 
@@ -41,13 +42,7 @@ export const Mascot = memo(function Mascot({
   const { eyes, mouth, accessory } = isReacting ? getTapReaction(pose) : POSE_DEFINITIONS[pose];
   const { frame, playGesture } = useMascotAnimation(pose, eyes === "open");
 
-  useEffect(() => {
-    if (!isReacting) {
-      return undefined;
-    }
-    const timer = setTimeout(() => setIsReacting(false), TAP_REACTION_MS);
-    return () => clearTimeout(timer);
-  }, [isReacting]);
+  useTimeout(() => setIsReacting(false), isReacting ? TAP_REACTION_MS : null);
 
   function handlePress(): void {
     setIsReacting(true);

@@ -19,6 +19,7 @@ type ChapterRowProps = {
 };
 
 const MAX_SCENERY_SIZE = 104;
+const SCENERY_OFFSET_Y = 14;
 /** Extra label distance per unit of slope: a diagonal road is wider in the horizontal direction. */
 const SLOPE_CLEARANCE = 20;
 
@@ -53,7 +54,7 @@ export function ChapterRow({ layout, row, progress, onPress }: ChapterRowProps):
       <View
         style={[
           styles.positioned,
-          { top: centerY - 14 - scenerySize / 2, [nearEdge]: 2 },
+          { top: centerY - SCENERY_OFFSET_Y - scenerySize / 2, [nearEdge]: 2 },
           isDark && styles.dimmed,
         ]}
       >

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
@@ -13,6 +13,7 @@ import { LearnerMascot } from "@/components/learner-mascot";
 import { MessageText, SpeechBubble } from "@/components/speech-bubble";
 import { SPACING } from "@/constants/layout";
 import type { MascotMessage } from "@/domain/mascot";
+import { useTimeout } from "@/hooks/useTimeout";
 import type { MascotText } from "@/locales/mascotText";
 
 import { NODE_SIZE } from "./ChapterNode";
@@ -24,7 +25,7 @@ type PathMascotProps = {
   message: MascotMessage & MascotText;
   onMessagePress?: () => void;
   isCourseComplete: boolean;
-  /** True while he moves from the previous chapter to the current one. */
+  /** True while the mascot moves from the previous chapter to the current one. */
   isMoving: boolean;
   onMoveEnd: () => void;
 };
@@ -34,10 +35,10 @@ const MAX_BUBBLE_WIDTH = 288;
 const MOVE_DURATION_MS = 1800;
 const HOP_COUNT = 6;
 const HOP_HEIGHT = 16;
-/** The progress values at which he is on the road; at 1 he is beside the node. */
-const ROAD_STOPS = [0, 0.15, 0.3, 0.45, 0.6, 0.75];
+/** The progress values at which the mascot is on the road; at 1 it is beside the node. */
+const ROAD_KEYFRAMES = [0, 0.15, 0.3, 0.45, 0.6, 0.75];
 
-/** The mascot and his advice, positioned from the bottom of the current chapter's row. */
+/** The mascot and its speech bubble, positioned from the bottom of the current chapter's row. */
 export function PathMascot({
   layout,
   message,
@@ -58,31 +59,28 @@ export function PathMascot({
   );
 
   const startY = previousRow.waypoint.y - waypoint.y;
-  const stops = [...ROAD_STOPS, 1];
+  const keyframes = [...ROAD_KEYFRAMES, 1];
   const offsetsX = [
-    ...ROAD_STOPS.map(
-      (stop) => getRoadPoint(layout.waypoints, waypoint.y + startY * (1 - stop)).x - centerX
+    ...ROAD_KEYFRAMES.map(
+      (keyframe) => getRoadPoint(layout.waypoints, waypoint.y + startY * (1 - keyframe)).x - centerX
     ),
     0,
   ];
 
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const progress = useSharedValue(isMoving ? 0 : 1);
-  const handleMoveEnd = useEffectEvent(onMoveEnd);
   useEffect(() => {
-    if (!isMoving) {
-      return undefined;
+    if (isMoving) {
+      progress.set(withTiming(1, { duration: durationMs, easing: Easing.inOut(Easing.sin) }));
     }
-    progress.set(withTiming(1, { duration: durationMs, easing: Easing.inOut(Easing.sin) }));
-    const timer = setTimeout(() => handleMoveEnd(), durationMs);
-    return () => clearTimeout(timer);
   }, [isMoving, durationMs, progress]);
+  useTimeout(onMoveEnd, isMoving ? durationMs : null);
 
   const moveStyle = useAnimatedStyle(() => {
     const hopY = Math.abs(Math.sin(progress.get() * Math.PI * HOP_COUNT)) * HOP_HEIGHT;
     return {
       transform: [
-        { translateX: interpolate(progress.get(), stops, offsetsX) },
+        { translateX: interpolate(progress.get(), keyframes, offsetsX) },
         { translateY: startY * (1 - progress.get()) - hopY },
       ],
     };

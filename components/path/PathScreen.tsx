@@ -2,6 +2,7 @@ import { type Href, useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { getSessionHref } from "@/components/navigation";
 import type { ChapterSummary } from "@/domain/course";
 import { createPathContext, type MascotAction } from "@/domain/mascot";
 import { useFocusedProgress } from "@/hooks/useFocusedProgress";
@@ -19,7 +20,7 @@ import { PathRow } from "./PathRow";
 function getActionHref(action: MascotAction): Href {
   switch (action.type) {
     case "startReview":
-      return "/exercise?kind=review";
+      return getSessionHref({ kind: "review" });
     case "startFlash":
       return "/flash";
     case "readText":

@@ -12,15 +12,17 @@ import { getSectionTheme } from "./sectionThemes";
 type SectionRowProps = { layout: PathLayout; row: RowLayout };
 
 const MAX_LANDMARK_SIZE = 244;
+const LANDMARK_OFFSET_Y = 128;
 
 /** The landmark and the name of a town, beside the road. */
 export function SectionRow({ layout, row }: SectionRowProps): ReactNode {
   const { section, waypoint } = row;
   const farEdge = getWideSideSign(layout, row) > 0 ? "right" : "left";
   const width = Math.max(waypoint.x, layout.width - waypoint.x) - ROAD_WIDTH;
+  const top = waypoint.y - row.top - LANDMARK_OFFSET_Y;
 
   return (
-    <View style={[styles.frame, { [farEdge]: SPACING.sm, width, top: waypoint.y - row.top - 128 }]}>
+    <View style={[styles.frame, { [farEdge]: SPACING.sm, width, top }]}>
       <Landmark sectionId={section.id} size={Math.min(MAX_LANDMARK_SIZE, width)} />
       <View style={[styles.sign, { backgroundColor: getSectionTheme(section.id).banner }]}>
         <Text

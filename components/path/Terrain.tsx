@@ -4,7 +4,12 @@ import Svg, { Ellipse, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "@/hooks/useTheme";
 
-import { getWideSideSign, type PathLayout, type RowLayout } from "./pathLayout";
+import {
+  type ChapterRowLayout,
+  getWideSideSign,
+  type PathLayout,
+  type RowLayout,
+} from "./pathLayout";
 import { createRoadPaths, ROAD_WIDTH } from "./roadGeometry";
 import { getGroundColor, TERRAIN_COLORS } from "./sectionThemes";
 
@@ -14,6 +19,20 @@ type TerrainProps = { layout: PathLayout; row: RowLayout };
 const ROW_OVERLAP = 1;
 
 const GRASS_PATH = "l-3-6m6 6v-9m3 9 3-6m14 13-2-5m5 5 2-7";
+
+/** A tuft at the bottom of the row's wide side. Its distance from the centre alternates. */
+function createGrassPath(layout: PathLayout, row: ChapterRowLayout): string {
+  const offsetFraction = getWideSideSign(layout, row) * (row.chapter.id % 2 === 0 ? 0.38 : 0.24);
+  const x = layout.width * (0.48 + offsetFraction);
+  const y = row.top + row.height - 10;
+  return `M${x} ${y}${GRASS_PATH}`;
+}
+
+/** The top of a section row, which keeps the previous section's colour down to a wavy edge. */
+function createTransitionPath({ width }: PathLayout, { top, waypoint }: RowLayout): string {
+  const edgeY = waypoint.y - 108;
+  return `M0 ${top}V${edgeY}q${width / 4} -28 ${width / 2} 0t${width / 2} 0V${top}Z`;
+}
 
 /** The ground and the road of one row. */
 export function Terrain({ layout, row }: TerrainProps): ReactNode {
@@ -48,7 +67,7 @@ export function Terrain({ layout, row }: TerrainProps): ReactNode {
             fill={terrainColors.patch}
           />
           <Path
-            d={`M${width * (0.48 + sideSign * (row.chapter.id % 2 === 0 ? 0.38 : 0.24))} ${row.top + row.height - 10}${GRASS_PATH}`}
+            d={createGrassPath(layout, row)}
             fill="none"
             stroke={terrainColors.grass}
             strokeWidth={2}
@@ -58,7 +77,7 @@ export function Terrain({ layout, row }: TerrainProps): ReactNode {
       )}
       {row.type === "section" && (
         <Path
-          d={`M0 ${row.top}v${row.waypoint.y - row.top - 108}q${width / 4} -28 ${width / 2} 0t${width / 2} 0V${row.top}Z`}
+          d={createTransitionPath(layout, row)}
           fill={getGroundColor(row.section.id - 1, isDark)}
         />
       )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { LearnerMascot } from "@/components/learner-mascot";
+import { getSessionHref } from "@/components/navigation";
 import { ProgressBar } from "@/components/progress-bar";
 import { Text } from "@/components/text";
 import type { MascotPose } from "@/domain/mascot";
@@ -23,9 +24,6 @@ export function DueCard({ dueCards, target, pose }: DueCardProps): ReactNode {
     const count = dueCards.filter((card) => card.skill === skill).length;
     return count > 0 ? [t(`review.counts.${skill}`, { count })] : [];
   });
-  const targetText =
-    target &&
-    t(target.reviewedCount < target.targetCount ? "review.target" : "review.targetMet", target);
 
   return (
     <Card color="infoSurface">
@@ -41,9 +39,14 @@ export function DueCard({ dueCards, target, pose }: DueCardProps): ReactNode {
         </View>
         <LearnerMascot pose={pose} size={132} />
       </View>
-      {target && targetText && (
+      {target && (
         <>
-          <Text variant="callout">{targetText}</Text>
+          <Text variant="callout">
+            {t(
+              target.reviewedCount < target.targetCount ? "review.target" : "review.targetMet",
+              target
+            )}
+          </Text>
           <ProgressBar
             label={t("common.progress")}
             fraction={target.reviewedCount / target.targetCount}
@@ -51,7 +54,10 @@ export function DueCard({ dueCards, target, pose }: DueCardProps): ReactNode {
           />
         </>
       )}
-      <Button label={t("review.start")} onPress={() => router.navigate("/exercise?kind=review")} />
+      <Button
+        label={t("review.start")}
+        onPress={() => router.navigate(getSessionHref({ kind: "review" }))}
+      />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getSessionHref } from "@/components/navigation";
 import { withLazyMount } from "@/components/tab-navigator";
 import { Card } from "@/components/card";
 import { Screen } from "@/components/screen";
@@ -68,7 +69,8 @@ export const ReviewOverview = withLazyMount(function ReviewOverview(): ReactNode
               hasCards
                 ? {
                     label: t("review.practise"),
-                    onPress: () => router.navigate("/exercise?kind=practice"),
+                    onPress: () =>
+                      router.navigate(getSessionHref({ kind: "practice", chapterIds: [] })),
                   }
                 : { label: t("review.toPath"), onPress: () => router.navigate("/") }
             }

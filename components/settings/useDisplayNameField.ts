@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { TextField } from "@/components/text-field";
 import {
+  type DisplayNameErrorCode,
   displayNameSchema,
   MAX_DISPLAY_NAME_LENGTH,
   MIN_DISPLAY_NAME_LENGTH,
@@ -16,8 +17,6 @@ type DisplayNameField = {
   submitName: () => void;
 };
 
-type NameErrorCode = "tooShort" | "tooLong" | "invalidCharacters";
-
 const LENGTH_LIMITS = { min: MIN_DISPLAY_NAME_LENGTH, max: MAX_DISPLAY_NAME_LENGTH };
 
 export function useDisplayNameField(
@@ -28,7 +27,7 @@ export function useDisplayNameField(
   const [text, setText] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const result = displayNameSchema.safeParse(text);
-  const errorCode = result.error?.issues[0].message as NameErrorCode | undefined;
+  const errorCode = result.error?.issues[0].message as DisplayNameErrorCode | undefined;
   const showsError = errorCode !== undefined && (wasSubmitted || errorCode !== "tooShort");
   const error = showsError ? t(`profile.name.${errorCode}`, LENGTH_LIMITS) : undefined;
   useAnnouncement(error);

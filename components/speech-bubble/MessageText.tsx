@@ -5,18 +5,17 @@ import type { MascotText } from "@/locales/mascotText";
 
 type MessageTextProps = {
   message: MascotText;
-  isCentered?: boolean;
   maxFontSizeMultiplier?: number;
 };
 
 /** The headline and sentence of a mascot message, as the content of a speech bubble. */
-export function MessageText({ message, ...textProps }: MessageTextProps): ReactNode {
+export function MessageText({ message, maxFontSizeMultiplier }: MessageTextProps): ReactNode {
   return (
     <>
-      <Text variant="headline" {...textProps}>
+      <Text variant="headline" maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {message.headline}
       </Text>
-      <Text variant="callout" {...textProps}>
+      <Text variant="callout" maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {message.body}
       </Text>
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, DoubleTapGuard } from "@/components/button";
+import { getSessionHref } from "@/components/navigation";
 import type { SessionSummary } from "@/domain/summary";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useServices } from "@/hooks/useServices";
@@ -39,10 +40,7 @@ export function SummaryActions({
       return {
         label: t("summary.nextTest", { chapterId }),
         onPress: () =>
-          openFromPath(
-            `/chapter/${chapterId}`,
-            `/exercise?kind=chapterTest&chapterId=${chapterId}`
-          ),
+          openFromPath(`/chapter/${chapterId}`, getSessionHref({ kind: "chapterTest", chapterId })),
       };
     }
     return {

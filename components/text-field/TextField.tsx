@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/icon";
 import { Text } from "@/components/text";
 import type { ColorName } from "@/constants/colors";
 import { BUTTON_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
-import { FONTS } from "@/constants/typography";
+import { FONTS, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 type TextFieldProps = Omit<TextInputProps, "style" | "onFocus" | "onBlur"> & {
@@ -53,7 +53,7 @@ export function TextField({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -3,14 +3,15 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { getSessionHref } from "@/components/navigation";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { withLazyMount } from "@/components/tab-navigator";
-import { Button, IconButton } from "@/components/button";
+import { Button } from "@/components/button";
 import { LearnerMascot } from "@/components/learner-mascot";
 import { Screen } from "@/components/screen";
 import { StateMessage } from "@/components/state-message";
 import { Text } from "@/components/text";
-import { TextField } from "@/components/text-field";
+import { SearchField } from "@/components/text-field";
 import { WordList } from "@/components/word";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { MAX_QUERY_LENGTH } from "@/domain/word-bank";
@@ -57,34 +58,19 @@ export const WordBank = withLazyMount(function WordBank(): ReactNode {
           </View>
           {!isLargeText && <LearnerMascot pose="read" size={72} />}
         </View>
-        <TextField
+        <SearchField
           label={t("words.search")}
-          isLabelHidden
           placeholder={t("words.searchPlaceholder")}
-          icon="search"
-          returnKeyType="search"
           maxLength={MAX_QUERY_LENGTH}
           value={query}
           onChangeText={setQuery}
-          trailing={
-            query !== "" && (
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label={t("words.clearSearch")}
-                onPress={() => setQuery("")}
-              />
-            )
-          }
         />
         <View style={styles.actions}>
           <ChapterFilter chapterIds={chapterIds} onChange={setChapterIds} />
           <Button
             label={t("words.practise")}
             isCompact
-            onPress={() =>
-              router.navigate(`/exercise?kind=practice&chapterIds=${chapterIds.join()}`)
-            }
+            onPress={() => router.navigate(getSessionHref({ kind: "practice", chapterIds }))}
           />
         </View>
       </View>

@@ -17,7 +17,11 @@ export function PlayButton({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const playClip = useClip(wordId);
-  const handleMount = useEffectEvent(() => playsOnMount && playClip?.());
+  const handleMount = useEffectEvent(() => {
+    if (playsOnMount) {
+      playClip?.();
+    }
+  });
 
   useEffect(() => {
     handleMount();

@@ -4,7 +4,7 @@ import type { GovernedCase, Word } from "@/domain/course";
 import { getConjugation, getDeclension, isDeponent, isSemiDeponent } from "@/domain/latin";
 
 /** Returns the declension or conjugation of `word`, or else its part of speech. */
-export function getWordClassLabel(word: Word, t: TFunction): string {
+function getWordClassLabel(word: Word, t: TFunction): string {
   const declension = getDeclension(word);
   const conjugation = getConjugation(word);
   if (declension) {

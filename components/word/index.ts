@@ -5,4 +5,4 @@ export { PlayButton } from "./PlayButton";
 export { StrengthCard } from "./StrengthCard";
 export { WordCard } from "./WordCard";
 export { WordList } from "./WordList";
-export { getGovernedCaseLabels, getWordClassLabel } from "./getWordLabels";
+export { getGovernedCaseLabels } from "./getWordLabels";

@@ -10,7 +10,9 @@ function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Issue messages are the codes `tooShort`, `tooLong` and `invalidCharacters`. */
+export type DisplayNameErrorCode = "tooShort" | "tooLong" | "invalidCharacters";
+
+/** Each error message is a `DisplayNameErrorCode`. */
 export const displayNameSchema = z
   .string()
   .normalize("NFC")

@@ -1,0 +1,1 @@
+export { getSessionHref } from "./getSessionHref";
