@@ -32,7 +32,7 @@ export const SETTINGS = {
     limiterRampMs: 5,
   },
   trim: { leadingMs: 30, trailingMs: 60 },
-  bitrateKbps: 40,
+  bitrateKbps: 36,
   /** On this voice, ffmpeg's default "twoloop" coder adds 11 dB more noise and can clip. */
   aacCoder: "fast",
 } as const;
