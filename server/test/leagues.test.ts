@@ -65,6 +65,23 @@ describe("joining", () => {
     expect((await user.getLeague()).members).toMatchObject([{ weeklyXp: 10 }]);
   });
 
+  test.each([
+    ["2027-03-14T23:59:59.999Z", "2027-03-14T23:59:59.999Z", 1],
+    ["2027-03-14T23:59:59.999Z", "2027-03-15T00:00:00.000Z", 0],
+    ["2027-03-15T00:00:00.000Z", "2027-03-15T00:00:00.000Z", 1],
+    ["2027-03-15T00:00:00.000Z", "2027-03-14T23:59:59.999Z", 1],
+  ])(
+    "a session started at %s and received at %s gives %i members",
+    async (startedAt, receivedAt, memberCount) => {
+      const user = await server.createUser();
+      server.clock.now = Date.parse(receivedAt);
+
+      await user.earnXp(10, Date.parse(startedAt));
+
+      expect((await user.getLeague()).members).toHaveLength(memberCount);
+    }
+  );
+
   test("ranks by XP, and a tie by the score received first", async () => {
     const [aurelia, brutus, cato] = await Promise.all(
       ["Aurelia", "Brutus", "Cato"].map(server.createUser)

@@ -1,6 +1,7 @@
 import { Client } from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 
+import { countRecords } from "../src/sync/changes.ts";
 import {
   createCard,
   createCards,
@@ -118,7 +119,7 @@ describe("merge", () => {
     expect((await user.download()).summary).toEqual(summary);
   });
 
-  test.each([1, 400])("runs six queries for a session with %i cards", async (cardCount) => {
+  test.each([1, 400])("runs four queries for a session with %i cards", async (cardCount) => {
     const user = await server.createUser();
     await user.earnXp(10);
     const querySpy = vi.spyOn(Client.prototype, "query");
@@ -130,7 +131,7 @@ describe("merge", () => {
       logs: [createLog()],
     });
 
-    expect(querySpy).toHaveBeenCalledTimes(6);
+    expect(querySpy).toHaveBeenCalledTimes(4);
   });
 });
 
@@ -195,12 +196,12 @@ describe("cursor", () => {
     const first = await user.download();
     const second = await user.download(first.cursor);
 
-    expect([first.changes.cards.length, first.hasMore]).toEqual([1000, true]);
-    expect([second.changes.cards.length, second.changes.logs.length, second.hasMore]).toEqual([
-      200,
-      1,
-      false,
-    ]);
+    expect([first, second].map(({ changes, hasMore }) => [countRecords(changes), hasMore])).toEqual(
+      [
+        [1000, true],
+        [201, false],
+      ]
+    );
   });
 
   test("misses no record that is uploaded during a download", async () => {

@@ -1,40 +1,24 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Transaction } from "../database/connection.ts";
 import { IS_JOINABLE_GROUP, leagueGroups, leagueMembers } from "../database/schema.ts";
-import type { Changes } from "../sync/schemas.ts";
 import { closeGroup } from "./closeWeeks.ts";
 import { getCurrentTier, listRecentMemberships } from "./memberships.ts";
-import { getWeekStart } from "./rules.ts";
-
-/** Parameters: user id, week start, XP. */
-export const ADD_WEEKLY_XP_SQL = `
-  UPDATE league_members SET weekly_xp = weekly_xp + $3, score_sequence = DEFAULT
-  WHERE user_id = $1 AND week_start = $2 AND final_position IS NULL`;
 
 /**
- * Counts logs first received at `now` for the current week, except those started in an ended one.
- * The caller holds the lock on the user's profile row.
+ * Adds XP for which the merge statement found no membership. Its snapshot predates the lock on the
+ * profile row, so a concurrent upload may have created one. The caller holds that lock.
  */
-export async function addWeeklyXp(
+export async function assignWeeklyXp(
   transaction: Transaction,
   userId: string,
-  newLogs: Changes["logs"],
-  now: number
+  weekStart: Date,
+  xp: number
 ): Promise<void> {
-  const weekStart = getWeekStart(now);
-  const xp = newLogs
-    .filter(({ startedAt }) => startedAt >= weekStart.getTime())
-    .reduce((sum, log) => sum + log.xp, 0);
-  if (xp === 0) {
-    return;
-  }
-
-  const { rowCount } = await transaction.$client.query({
-    name: "add_weekly_xp",
-    text: ADD_WEEKLY_XP_SQL,
-    values: [userId, weekStart, xp],
-  });
+  const { rowCount } = await transaction
+    .update(leagueMembers)
+    .set({ weeklyXp: sql`${leagueMembers.weeklyXp} + ${xp}`, scoreSequence: sql`DEFAULT` })
+    .where(matchOpenMembership(userId, weekStart));
   if (rowCount === 0) {
     await joinGroup(transaction, userId, weekStart, xp);
   }
@@ -43,18 +27,20 @@ export async function addWeeklyXp(
 export async function resetWeeklyXp(
   transaction: Transaction,
   userId: string,
-  now: number
+  weekStart: Date
 ): Promise<void> {
   await transaction
     .update(leagueMembers)
     .set({ weeklyXp: 0 })
-    .where(
-      and(
-        eq(leagueMembers.userId, userId),
-        eq(leagueMembers.weekStart, getWeekStart(now)),
-        isNull(leagueMembers.finalPosition)
-      )
-    );
+    .where(matchOpenMembership(userId, weekStart));
+}
+
+function matchOpenMembership(userId: string, weekStart: Date): SQL | undefined {
+  return and(
+    eq(leagueMembers.userId, userId),
+    eq(leagueMembers.weekStart, weekStart),
+    isNull(leagueMembers.finalPosition)
+  );
 }
 
 async function joinGroup(

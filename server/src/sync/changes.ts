@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { ApiError, formatZodError } from "../http/errors.ts";
 import { cardSchema, chapterSchema, logSchema, purchaseSchema, settingSchema } from "./records.ts";
@@ -7,12 +7,18 @@ import {
   type Collection,
   COLLECTIONS,
   type Rejection,
+  type SyncRecord,
   type Upload,
 } from "./schemas.ts";
 
-type SyncRecord = Changes[Collection][number];
-
-export type RecordRow = Readonly<{ collection: Collection; record: SyncRecord }>;
+/** A compiled schema validates with generated code, and reports the same issues. */
+const COMPILED_SCHEMAS = {
+  settings: z.compile(settingSchema),
+  cards: z.compile(cardSchema),
+  chapters: z.compile(chapterSchema),
+  logs: z.compile(logSchema),
+  purchases: z.compile(purchaseSchema),
+};
 
 /** Splits uploaded records into the valid ones and a rejection for each of the others. */
 export function parseChanges(
@@ -45,13 +51,17 @@ export function parseChanges(
   }
 
   const changes = {
-    settings: parseCollection("settings", settingSchema),
-    cards: parseCollection("cards", cardSchema),
-    chapters: parseCollection("chapters", chapterSchema),
-    logs: parseCollection("logs", logSchema),
-    purchases: parseCollection("purchases", purchaseSchema),
+    settings: parseCollection("settings", COMPILED_SCHEMAS.settings),
+    cards: parseCollection("cards", COMPILED_SCHEMAS.cards),
+    chapters: parseCollection("chapters", COMPILED_SCHEMAS.chapters),
+    logs: parseCollection("logs", COMPILED_SCHEMAS.logs),
+    purchases: parseCollection("purchases", COMPILED_SCHEMAS.purchases),
   };
   return { changes, rejected };
+}
+
+export function createEmptyChanges(): Changes {
+  return { settings: [], cards: [], chapters: [], logs: [], purchases: [] };
 }
 
 export function countRecords(changes: Upload["changes"]): number {
@@ -68,32 +78,4 @@ function getRecordId(record: SyncRecord): string {
 /** Whether a last-writer-wins record is stamped later than `now`. */
 export function hasFutureStamp({ settings, cards }: Changes, now: number): boolean {
   return [...settings, ...cards].some(({ updatedAt }) => updatedAt > now);
-}
-
-/** A chapter's `updatedAt` decides no merge, and a device would never adopt a lower one. */
-export function clampStamps(changes: Changes, now: number): Changes {
-  const clampStamp = <Stamped extends { updatedAt: number }>(record: Stamped): Stamped =>
-    record.updatedAt > now ? { ...record, updatedAt: now } : record;
-  return {
-    ...changes,
-    settings: changes.settings.map(clampStamp),
-    cards: changes.cards.map(clampStamp),
-  };
-}
-
-export function serializeRecordRows(changes: Changes): string {
-  return JSON.stringify(
-    COLLECTIONS.flatMap((collection) =>
-      changes[collection].map((record) => ({ collection, id: getRecordId(record), record }))
-    )
-  );
-}
-
-export function groupRecordRows(rows: readonly RecordRow[]): Changes {
-  const changes: Changes = { settings: [], cards: [], chapters: [], logs: [], purchases: [] };
-  for (const { collection, record } of rows) {
-    const records: SyncRecord[] = changes[collection];
-    records.push(record);
-  }
-  return changes;
 }

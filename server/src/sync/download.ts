@@ -1,16 +1,18 @@
 import { requireUserRow } from "../accounts/tokens.ts";
 import type { Database } from "../database/connection.ts";
-import { groupRecordRows, type RecordRow } from "./changes.ts";
-import type { ProgressSummary, SyncPage } from "./schemas.ts";
+import { createEmptyChanges } from "./changes.ts";
+import type { Changes, Collection, ProgressSummary, SyncPage, SyncRecord } from "./schemas.ts";
 import { SELECT_PAGE_SQL } from "./statements.ts";
 
 const PAGE_SIZE = 1000;
+
+type RecordRow = { collection: Collection; revision: number; record: SyncRecord };
 
 type PageRow = {
   syncEpoch: number;
   revision: number;
   summary: ProgressSummary;
-  records: (RecordRow & { revision: number })[];
+  records: RecordRow[];
 };
 
 export async function downloadChanges(
@@ -32,4 +34,13 @@ export async function downloadChanges(
     changes: groupRecordRows(records),
     summary,
   };
+}
+
+function groupRecordRows(rows: readonly RecordRow[]): Changes {
+  const changes = createEmptyChanges();
+  for (const { collection, record } of rows) {
+    const records: SyncRecord[] = changes[collection];
+    records.push(record);
+  }
+  return changes;
 }

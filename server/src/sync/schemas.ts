@@ -70,6 +70,7 @@ export const replacementResultSchema = uploadResultSchema
 
 export type Collection = z.infer<typeof collectionSchema>;
 export type Changes = z.infer<typeof changesSchema>;
+export type SyncRecord = Changes[Collection][number];
 export type ProgressSummary = z.infer<typeof summarySchema>;
 export type Replacement = z.infer<typeof replacementSchema>;
 export type Upload = z.infer<typeof uploadSchema>;

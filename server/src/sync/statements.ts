@@ -24,46 +24,76 @@ const KEEP_MAXIMUM = `DO UPDATE SET
     FROM jsonb_each(stored.record -> 'targetScores') AS stored_score
     FULL JOIN jsonb_each(excluded.record -> 'targetScores') AS uploaded_score USING (key)))`;
 
-const STORAGE: Readonly<Record<Collection, { table: string; conflictAction: string }>> = {
-  settings: { table: "settings", conflictAction: KEEP_NEWER },
-  cards: { table: "review_cards", conflictAction: KEEP_NEWER },
-  chapters: { table: "chapter_progress", conflictAction: KEEP_MAXIMUM },
-  logs: { table: "session_logs", conflictAction: "DO NOTHING" },
-  purchases: { table: "freeze_purchases", conflictAction: "DO NOTHING" },
+type Storage = Readonly<{ table: string; idField: string; conflictAction: string }>;
+
+const STORAGE: Readonly<Record<Collection, Storage>> = {
+  settings: { table: "settings", idField: "key", conflictAction: KEEP_NEWER },
+  cards: { table: "review_cards", idField: "id", conflictAction: KEEP_NEWER },
+  chapters: { table: "chapter_progress", idField: "chapterId", conflictAction: KEEP_MAXIMUM },
+  logs: { table: "session_logs", idField: "id", conflictAction: "DO NOTHING" },
+  purchases: { table: "freeze_purchases", idField: "id", conflictAction: "DO NOTHING" },
 };
 
 /**
  * Locks the profile row and reserves revisions. The summary is taken only from a device that has
  * seen every revision. The subquery locks the user row first, in the order of an account deletion.
- *
- * Parameters: user id, record count, time, the device's cursor, summary.
  */
-export const RESERVE_REVISIONS_SQL = `
+const RESERVE_REVISIONS = `
   UPDATE profiles SET
-    revision = revision + $2,
-    uploaded_at = greatest(uploaded_at + 1, $3),
+    revision = revision + $3,
+    uploaded_at = greatest(uploaded_at + 1, $6),
     summary = CASE WHEN revision = $4 THEN $5 ELSE summary END
   WHERE user_id = (SELECT id FROM users WHERE id = $1 FOR KEY SHARE)
-  RETURNING sync_epoch AS "syncEpoch", (revision - $2)::float8 AS "baseRevision",
-    uploaded_at::float8 AS "uploadedAt", summary`;
+  RETURNING sync_epoch, revision - $3 AS base_revision, uploaded_at, summary`;
+
+/** Numbers the records, and clamps a future `updatedAt` where it decides the merge. */
+const PREPARE_RECORDS = `
+  SELECT collection, base_revision + row_number() OVER () AS revision,
+    CASE WHEN collection IN ('settings', 'cards') AND (record -> 'updatedAt')::bigint > uploaded_at
+      THEN jsonb_set(record, '{updatedAt}', to_jsonb(uploaded_at)) ELSE record END AS record
+  FROM reservation, jsonb_each($2::jsonb) AS changes (collection, records),
+    jsonb_array_elements(records) AS record`;
+
+function formatUpsert(collection: Collection): string {
+  const { table, idField, conflictAction } = STORAGE[collection];
+  return `
+    INSERT INTO ${table} AS stored (user_id, id, revision, record)
+    SELECT $1, record ->> '${idField}', revision, record FROM uploaded
+    WHERE collection = '${collection}'
+    ON CONFLICT (user_id, id) ${conflictAction}
+    RETURNING record`;
+}
+
+/** A new log counts for the current week unless it started in an earlier one. */
+const SUM_WEEKLY_XP = `
+  SELECT coalesce(sum((record -> 'xp')::int), 0)::int AS xp FROM merged_logs
+  WHERE (record -> 'startedAt')::bigint >= extract(epoch FROM $7::timestamptz) * 1000`;
+
+const ADD_WEEKLY_XP = `
+  UPDATE league_members SET weekly_xp = weekly_xp + xp, score_sequence = DEFAULT FROM earned
+  WHERE xp > 0 AND user_id = $1 AND week_start = $7 AND final_position IS NULL
+  RETURNING user_id`;
 
 /**
- * Returns the winning version of each setting, card and chapter, and each new log and purchase.
+ * One statement, because round trips dominate the cost of an upload. `winners` has the winning
+ * version of each setting, card and chapter, and each new log and purchase. `unassignedXp` is this
+ * week's new XP if the user has no open league membership to add it to.
  *
- * Parameters: user id, base revision, a JSON array of `{ collection, id, record }`.
+ * Parameters: user id, changes, record count, the device's cursor, summary, time, week start.
  */
-export const MERGE_RECORDS_SQL = `
-  WITH uploaded AS (
-    SELECT * FROM ROWS FROM (jsonb_to_recordset($3) AS (collection text, id text, record jsonb))
-    WITH ORDINALITY
-  ), ${COLLECTIONS.map(
-    (collection) => `merged_${collection} AS (
-      INSERT INTO ${STORAGE[collection].table} AS stored (user_id, id, revision, record)
-      SELECT $1, id, $2 + ordinality, record FROM uploaded WHERE collection = '${collection}'
-      ON CONFLICT (user_id, id) ${STORAGE[collection].conflictAction}
-      RETURNING '${collection}' AS collection, record)`
-  ).join(", ")}
-  ${COLLECTIONS.map((collection) => `SELECT * FROM merged_${collection}`).join(" UNION ALL ")}`;
+export const MERGE_UPLOAD_SQL = `
+  WITH reservation AS (${RESERVE_REVISIONS}),
+    uploaded AS (${PREPARE_RECORDS}),
+    ${COLLECTIONS.map((name) => `merged_${name} AS (${formatUpsert(name)})`).join(", ")},
+    earned AS (${SUM_WEEKLY_XP}),
+    membership AS (${ADD_WEEKLY_XP})
+  SELECT sync_epoch AS "syncEpoch", base_revision::float8 AS "baseRevision",
+    uploaded_at::float8 AS "uploadedAt", summary,
+    CASE WHEN EXISTS (TABLE membership) THEN 0 ELSE xp END AS "unassignedXp",
+    json_build_object(${COLLECTIONS.map(
+      (name) => `'${name}', ARRAY(SELECT record FROM merged_${name})`
+    ).join(", ")}) AS winners
+  FROM reservation, earned`;
 
 /**
  * One statement, so that the profile and the records come from one snapshot.

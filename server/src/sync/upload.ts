@@ -3,34 +3,29 @@ import type { Context } from "../context.ts";
 import { runTransaction, type Transaction } from "../database/connection.ts";
 import { resetPublicSettings, updatePublicSettings } from "../friends/publicSettings.ts";
 import { ApiError } from "../http/errors.ts";
-import { addWeeklyXp, resetWeeklyXp } from "../leagues/weeklyXp.ts";
-import {
-  clampStamps,
-  countRecords,
-  groupRecordRows,
-  hasFutureStamp,
-  parseChanges,
-  type RecordRow,
-  serializeRecordRows,
-} from "./changes.ts";
-import {
-  type Changes,
-  type ProgressSummary,
-  type Replacement,
-  type ReplacementResult,
-  type Upload,
-  type UploadResult,
+import { getWeekStart } from "../leagues/rules.ts";
+import { assignWeeklyXp, resetWeeklyXp } from "../leagues/weeklyXp.ts";
+import { countRecords, createEmptyChanges, hasFutureStamp, parseChanges } from "./changes.ts";
+import type {
+  Changes,
+  ProgressSummary,
+  Replacement,
+  ReplacementResult,
+  Upload,
+  UploadResult,
 } from "./schemas.ts";
-import { MERGE_RECORDS_SQL, RESERVE_REVISIONS_SQL, START_EPOCH_SQL } from "./statements.ts";
+import { MERGE_UPLOAD_SQL, START_EPOCH_SQL } from "./statements.ts";
 
 const MAX_UPLOAD_RECORDS = 500;
 const MAX_REPLACEMENT_RECORDS = 30_000;
 
-type Reservation = {
+type MergeResult = {
   syncEpoch: number;
   baseRevision: number;
   uploadedAt: number;
   summary: ProgressSummary;
+  unassignedXp: number;
+  winners: Changes;
 };
 
 export async function uploadChanges(
@@ -41,24 +36,16 @@ export async function uploadChanges(
   const { changes, rejected } = parseChanges(upload.changes, MAX_UPLOAD_RECORDS);
   const now = getNow();
   return runTransaction(database, async (transaction) => {
-    const reservation = await reserveRevisions(transaction, userId, upload, now);
-    const { syncEpoch, baseRevision, uploadedAt, summary } = reservation;
+    const result = await mergeUpload(transaction, userId, { ...upload, changes }, now);
+    const { syncEpoch, baseRevision, uploadedAt, summary, winners } = result;
     const hasMore = upload.cursor !== baseRevision;
     // A clamped stamp beats every stored one, so a delayed request would undo later edits.
     if (hasMore && hasFutureStamp(changes, uploadedAt)) {
       const message = `A future updatedAt requires cursor ${baseRevision}, got ${upload.cursor}`;
       throw new ApiError("stale_cursor", message);
     }
-    const winners = await storeChanges(transaction, userId, changes, reservation);
-    await addWeeklyXp(transaction, userId, winners.logs, now);
-    return {
-      syncEpoch,
-      cursor: hasMore ? upload.cursor : baseRevision + countRecords(upload.changes),
-      hasMore,
-      changes: winners,
-      summary,
-      rejected,
-    };
+    const cursor = hasMore ? upload.cursor : baseRevision + countRecords(changes);
+    return { syncEpoch, cursor, hasMore, changes: winners, summary, rejected };
   });
 }
 
@@ -69,50 +56,39 @@ export async function replaceProgress(
 ): Promise<ReplacementResult> {
   const { changes, rejected } = parseChanges(replacement.changes, MAX_REPLACEMENT_RECORDS);
   const now = getNow();
-  return runTransaction(database, async (transaction) => {
-    const upload = { ...replacement, cursor: 0 };
-    const reservation = await reserveRevisions(transaction, userId, upload, now);
+  const emptyUpload = { ...replacement, cursor: 0, changes: createEmptyChanges() };
+  const syncEpoch = replacement.syncEpoch + 1;
+  await runTransaction(database, async (transaction) => {
+    // Checks the epoch, and takes the lock before the deletion's snapshot.
+    await mergeUpload(transaction, userId, emptyUpload, now);
     await transaction.$client.query(START_EPOCH_SQL, [userId, replacement.summary]);
     await resetPublicSettings(transaction, userId);
-    const { logs } = await storeChanges(transaction, userId, changes, reservation);
-    await resetWeeklyXp(transaction, userId, now);
-    await addWeeklyXp(transaction, userId, logs, now);
-    return { syncEpoch: reservation.syncEpoch + 1, rejected };
+    await resetWeeklyXp(transaction, userId, getWeekStart(now));
+    await mergeUpload(transaction, userId, { ...emptyUpload, syncEpoch, changes }, now);
   });
+  return { syncEpoch, rejected };
 }
 
-/** Serializes the uploads of a user: the row lock lasts until the transaction ends. */
-async function reserveRevisions(
+/** Serializes the uploads of a user: the lock on the profile row lasts until the transaction ends. */
+async function mergeUpload(
   transaction: Transaction,
   userId: string,
-  upload: Upload,
+  { syncEpoch, cursor, changes, summary }: Upload & { changes: Changes },
   now: number
-): Promise<Reservation> {
-  const { rows } = await transaction.$client.query<Reservation>({
-    name: "reserve_revisions",
-    text: RESERVE_REVISIONS_SQL,
-    values: [userId, countRecords(upload.changes), now, upload.cursor, upload.summary],
+): Promise<MergeResult> {
+  const weekStart = getWeekStart(now);
+  const { rows } = await transaction.$client.query<MergeResult>({
+    name: "merge_upload",
+    text: MERGE_UPLOAD_SQL,
+    values: [userId, changes, countRecords(changes), cursor, summary, now, weekStart],
   });
-  const reservation = requireUserRow(rows);
-  if (upload.syncEpoch !== reservation.syncEpoch) {
-    const message = `Expected syncEpoch ${reservation.syncEpoch}, got ${upload.syncEpoch}`;
-    throw new ApiError("stale_epoch", message);
+  const result = requireUserRow(rows);
+  if (syncEpoch !== result.syncEpoch) {
+    throw new ApiError("stale_epoch", `Expected syncEpoch ${result.syncEpoch}, got ${syncEpoch}`);
   }
-  return reservation;
-}
-
-async function storeChanges(
-  transaction: Transaction,
-  userId: string,
-  changes: Changes,
-  { baseRevision, uploadedAt }: Reservation
-): Promise<Changes> {
-  const { rows } = await transaction.$client.query<RecordRow>({
-    name: "merge_records",
-    text: MERGE_RECORDS_SQL,
-    values: [userId, baseRevision, serializeRecordRows(clampStamps(changes, uploadedAt))],
-  });
-  const winners = groupRecordRows(rows);
-  await updatePublicSettings(transaction, userId, winners.settings);
-  return winners;
+  await updatePublicSettings(transaction, userId, result.winners.settings);
+  if (result.unassignedXp > 0) {
+    await assignWeeklyXp(transaction, userId, weekStart, result.unassignedXp);
+  }
+  return result;
 }
