@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
 import { AccountGate } from "@/components/account";
-import { IconButton } from "@/components/button";
 import { ResourceView } from "@/components/request-state";
 import { BackHeader, Screen } from "@/components/screen";
-import { TextField } from "@/components/text-field";
+import { SearchField } from "@/components/text-field";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useResource } from "@/hooks/useResource";
 import { useSetting } from "@/hooks/useSetting";
@@ -36,29 +35,16 @@ export function Friends(): ReactNode {
         <ResourceView resource={resource}>
           {(friends) => (
             <>
-              <TextField
+              <SearchField
                 ref={searchRef}
                 label={t("friends.search")}
-                isLabelHidden
                 placeholder={t("friends.search")}
                 hint={
                   isDiscoverable ? t("friends.ownName", { name: displayName }) : t("friends.hidden")
                 }
-                icon="search"
-                enterKeyHint="search"
                 maxLength={MAX_SEARCH_LENGTH}
                 value={query}
                 onChangeText={setQuery}
-                trailing={
-                  query !== "" && (
-                    <IconButton
-                      icon="close"
-                      color="textMuted"
-                      label={t("friends.clear")}
-                      onPress={() => setQuery("")}
-                    />
-                  )
-                }
               />
               {Array.from(name).length >= MIN_SEARCH_LENGTH ? (
                 <SearchResults name={name} friends={friends} />

@@ -1,7 +1,6 @@
 export const friends = {
   title: "Freunde",
   search: "Spitznamen suchen",
-  clear: "Suche löschen",
   ownName: "Freunde finden dich als „{{name}}“.",
   hidden: "Du bist verborgen, andere finden dich nicht.",
   results: "Gefunden",

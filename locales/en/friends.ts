@@ -1,7 +1,6 @@
 export const friends = {
   title: "Friends",
   search: "Search by nickname",
-  clear: "Clear search",
   ownName: "Friends find you as “{{name}}”.",
   hidden: "You are hidden, so others can’t find you.",
   results: "Learners found",

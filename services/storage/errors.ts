@@ -2,7 +2,7 @@
  * `unavailable`: the key-value store rejected a read. `corrupt`: a stored value is missing or
  * malformed. `newerFormat`: a later version of the app wrote the data.
  */
-export type StorageReadFailure = "unavailable" | "corrupt" | "newerFormat";
+type StorageReadFailure = "unavailable" | "corrupt" | "newerFormat";
 
 export class StorageReadError extends Error {
   readonly reason: StorageReadFailure;

@@ -1,5 +1,5 @@
-export { StorageReadError, type StorageReadFailure, StorageWriteError } from "./errors";
+export { StorageReadError, StorageWriteError } from "./errors";
 export type { KeyValueStore } from "./keyValueStore";
-export { ProgressRepository, type SyncBatch } from "./progressRepository";
+export { ProgressRepository } from "./progressRepository";
 export type { SyncAccount } from "./shardFormat";
 export { type CacheEntry, type CacheName, ResponseCache } from "./responseCache";

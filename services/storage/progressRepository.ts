@@ -17,7 +17,7 @@ import { ShardStore } from "./shardStore";
 import type { BatchIndex } from "./syncQueue";
 
 /** Unsent records of `userId`, as they were when the sync queue stood at `sequence`. */
-export type SyncBatch = Readonly<{ userId: string; sequence: number; changes: SyncedChanges }>;
+type SyncBatch = Readonly<{ userId: string; sequence: number; changes: SyncedChanges }>;
 
 /**
  * Holds the learner's progress, its account and the sync queue, in memory and in storage.
