@@ -51,6 +51,22 @@ test("a phrase that contains an attribute is no distractor for the attribute", (
   expect(choices).not.toContain("vītam puerī");
 });
 
+test("subject is not offered against an accusative that has an infinitive", () => {
+  const choices = listChoices("Iūdicem mentīrī", "object");
+
+  expect(choices).toContain("predicate");
+  expect(choices).not.toContain("subject");
+});
+
+test("the verb of a clause inside the queried clause is no distractor", () => {
+  const choices = listQuestions("cui nisi resistēmus")
+    .filter(({ query }) => query?.element === "predicate" && query.clauseKind === "relative")
+    .flatMap((question) => question.choices);
+
+  expect(choices).toContain("perībimus");
+  expect(choices).not.toContain("resistēmus");
+});
+
 test("a missed construction is diagnosed with both of its parts", () => {
   const item = createItem("Nāve ārdente", "recognition");
 

@@ -60,7 +60,7 @@ function createIdentifyQuestion(context: ItemContext, location: PhraseLocation):
       BASIC_ELEMENTS.includes(element) || chapterPhrases.some((other) => other.element === element)
   );
   const distractors = shuffleValues(elements, context.random).filter(
-    (element) => !isAlternativeElement(phrase, element)
+    (element) => !isAlternativeElement(location, element)
   );
   const choices = createChoices(phrase.element, distractors, context.random);
   const prompt = createPrompt(context, location);
@@ -82,13 +82,18 @@ function createFindQuestion(context: ItemContext, location: PhraseLocation): Ele
   const clauses = listClauses(sentence.clauses);
   const locations = listLocations(sentence, clauses);
   // A relative clause and an indirect question are subordinate clauses too.
-  const isOfQueriedKind = ({ kind }: Clause): boolean =>
-    kind === clause.kind || (clause.kind === "subordinate" && kind !== "main");
+  const queriedClauses = clauses.filter(
+    ({ kind }) => kind === clause.kind || (clause.kind === "subordinate" && kind !== "main")
+  );
+  // A clause nested in a dependent clause is a part of it.
+  const matchingClauses = clause.kind === "main" ? queriedClauses : listClauses(queriedClauses);
   const matchingTexts = locations
-    .filter((other) => other.phrase.element === phrase.element && isOfQueriedKind(other.clause))
+    .filter(
+      (other) => other.phrase.element === phrase.element && matchingClauses.includes(other.clause)
+    )
     .map((other) => other.phrase.text);
   const distractors = locations
-    .filter((other) => !isAlternativeElement(other.phrase, phrase.element))
+    .filter((other) => !isAlternativeElement(other, phrase.element))
     .map((other) => other.phrase.text)
     .filter((text) => !matchingTexts.includes(text));
   const { random } = context;

@@ -1,6 +1,7 @@
-import type { Phrase, SentenceElement, Token } from "@/domain/course";
+import type { Clause, Phrase, SentenceElement, Token } from "@/domain/course";
 import type { Tag } from "@/domain/latin";
 
+import { listOwnPhrases } from "../sentencePhrases";
 import { getHeadToken } from "./phraseAnalysis";
 
 /** The elements of chapter 1, which every learner can be offered. */
@@ -39,7 +40,10 @@ export function hasUndisputedElement(phrase: Phrase): boolean {
 }
 
 /** True if `element` is not the label of `phrase`, but can be defended for it or for a part of it. */
-export function isAlternativeElement(phrase: Phrase, element: SentenceElement): boolean {
+export function isAlternativeElement(
+  { phrase, clause }: { phrase: Phrase; clause: Clause },
+  element: SentenceElement
+): boolean {
   if (phrase.element === "predicate") {
     const hasVerbalAdjective = phrase.tokens.some(
       (token) => canHaveTag(token, "gerundive") || canHaveTag(token, "participle")
@@ -47,6 +51,12 @@ export function isAlternativeElement(phrase: Phrase, element: SentenceElement): 
     return element === "predicateNoun" && hasVerbalAdjective;
   }
   switch (element) {
+    case "subject":
+      // In iūdicem mentīrī nōn decet, the accusative is also the subject of the infinitive.
+      return (
+        phrase.element === "object" &&
+        listOwnPhrases(clause).some((other) => canHaveTag(getHeadToken(other), "infinitive"))
+      );
     case "adverbial":
     case "predicateNoun":
       // The label also covers the datives of advantage, agent, possession and purpose.
