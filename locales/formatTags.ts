@@ -32,6 +32,13 @@ export function getTagLabels(tags: readonly Tag[], { t, language }: i18n): strin
     );
 }
 
+/** Several cases are alternatives: "dative or ablative plural". */
 export function formatTags(tags: readonly Tag[], translator: i18n): string {
-  return getTagLabels(tags, translator).join(" ");
+  const caseLabels = getTagLabels(
+    CASES.filter((tag) => tags.includes(tag)),
+    translator
+  );
+  return getTagLabels(tags, translator)
+    .join(" ")
+    .replace(caseLabels.join(" "), caseLabels.join(` ${translator.t("grammar.or")} `));
 }

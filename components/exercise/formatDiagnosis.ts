@@ -2,7 +2,7 @@ import type { i18n, TFunction } from "i18next";
 
 import type { Diagnosis, DiffSegment, PhraseAnalysis, SplitForm } from "@/domain/exercises";
 import { DEGREES, type InflectionClass, type Tag } from "@/domain/latin";
-import { formatTags, getTagLabels } from "@/locales/formatTags";
+import { formatTags } from "@/locales/formatTags";
 
 /** If either of two forms has more tags than this, only their differing tags are named. */
 const MAX_FULL_TAG_COUNT = 3;
@@ -73,10 +73,8 @@ function formatContrastingTags(
   const degreeLabels =
     hasDegree(otherTags) && !hasDegree(tags) ? [translator.t("grammar.positive")] : [];
   const hasContrast = differingTags.length + degreeLabels.length > 0;
-  return [
-    ...degreeLabels,
-    ...getTagLabels(isShortened && hasContrast ? differingTags : tags, translator),
-  ].join(" ");
+  const label = formatTags(isShortened && hasContrast ? differingTags : tags, translator);
+  return [...degreeLabels, label].join(" ").trim();
 }
 
 function hasDegree(tags: readonly Tag[]): boolean {
@@ -125,7 +123,12 @@ function formatPhraseAnalysis(
     ending: head.ending,
     tags: formatTags(tags, translator),
   };
-  return `${role} ${t(hasSimpleEnding(head) ? "exercise.diagnoses.decidingEnding" : "exercise.diagnoses.decidingForm", values)}`;
+  const reason = t(
+    hasSimpleEnding(head) ? "exercise.diagnoses.decidingEnding" : "exercise.diagnoses.decidingForm",
+    values
+  );
+  // The role of a dative would only repeat its case.
+  return element === "dativeObject" ? reason : `${role} ${reason}`;
 }
 
 function formatDiff(segments: readonly DiffSegment[]): string {

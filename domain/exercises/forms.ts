@@ -1,5 +1,6 @@
 import type { Word } from "@/domain/course";
 import {
+  CASES,
   findForm,
   findForms,
   type Form,
@@ -10,6 +11,8 @@ import {
 } from "@/domain/latin";
 
 import type { SplitForm } from "./types";
+
+export const MAIN_CASES = CASES.filter((tag) => tag !== "vocative" && tag !== "locative");
 
 /** Throws if the form does not exist, which the content compiler rules out for its form items. */
 export function getForm(word: Word, tags: readonly Tag[]): Form {
@@ -29,10 +32,11 @@ export function matchesCell(text: string, word: Word, tags: readonly Tag[]): boo
 const UNSPLIT_CLASS_PATTERN =
   /esse|posse|^irregular-(idem|uterque|quidam|quis.+|quicumque|quivis)$/;
 
-/** A form whose stem has no vowel (h-oc, qu-em) is learnt whole and gets no ending. */
-export function splitForm(word: Word, { stem, ending }: Form): SplitForm {
+/** An irregular adverb (magis) or a form whose stem has no vowel (h-oc, qu-em) gets no ending. */
+export function splitForm(word: Word, { stem, ending, tags, isIrregular }: Form): SplitForm {
   const hasVowel = /[aeiouy]/i.test(stripMacra(stem).replace("qu", ""));
-  return hasVowel && !UNSPLIT_CLASS_PATTERN.test(getInflectionClass(word))
+  const isIrregularAdverb = isIrregular && tags.includes("adverb");
+  return hasVowel && !isIrregularAdverb && !UNSPLIT_CLASS_PATTERN.test(getInflectionClass(word))
     ? { stem, ending }
     : { stem: stem + ending, ending: "" };
 }

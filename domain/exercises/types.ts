@@ -202,7 +202,7 @@ export type DiffSegment = Readonly<{ text: string; isDifferent: boolean }>;
 export type OrderRule = "clauseContiguity" | "postpositive" | "leading" | "correlative";
 
 export type Diagnosis =
-  /** `givenTags` and `expectedTags` are complete; the tags that only one of them has differ. */
+  /** The tags that only one of the two lists has differ. `givenTags` can have several cases. */
   | {
       kind: "otherForm";
       given: string;
@@ -223,7 +223,7 @@ export type Diagnosis =
   | { kind: "wrongElement"; phrase: PhraseAnalysis }
   /** `text` is the requested construction. */
   | { kind: "wrongConstruction"; clauseKind: ConstructionKind; text: string }
-  /** `expected` is the similar tile that was left out, if there is one. */
+  /** `expected` is the similar tile that was left out, if there is exactly one. */
   | { kind: "wrongTile"; text: string; expected: string | null }
   | { kind: "missingTiles"; texts: readonly string[] }
   | { kind: "wordOrder"; rule: OrderRule }

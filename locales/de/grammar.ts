@@ -51,6 +51,7 @@ export const grammar = {
     third: "3. P.",
   },
   nonIndicativeFuture: "Futur",
+  or: "oder",
   positive: "Positiv",
   partsOfSpeech: {
     noun: "Substantiv",

@@ -51,6 +51,7 @@ export const grammar = {
     third: "3rd",
   },
   nonIndicativeFuture: "future",
+  or: "or",
   positive: "positive",
   partsOfSpeech: {
     noun: "noun",

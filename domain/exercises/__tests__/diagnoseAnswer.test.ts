@@ -128,3 +128,11 @@ test("lists the typed meaning of the other word, even if it is never shown", () 
     "honor",
   ]);
 });
+
+test("names every case that the typed form can be", () => {
+  expect(evaluateForm("rosa", "genitive plural", "rosis").diagnosis.givenTags).toEqual([
+    "dative",
+    "plural",
+    "ablative",
+  ]);
+});

@@ -2,10 +2,12 @@ import { parseTags } from "@/domain/latin";
 import { course } from "@/services/course";
 
 import { listDisplayTags } from "../displayTags";
+import { createFormItem } from "../items/formItems";
 import { createFormPrefixHint, createWordPrefixHint } from "../items/hints";
+import { createItemContext } from "../items/itemContext";
 import { createWordChoiceItem } from "../items/wordItems";
 import { createFixtureContext, createFixtureFormItem, fixtureCourse } from "./fixtureCourse";
-import { SEEDS } from "./sessionHelpers";
+import { createContext, createProgressAt, SEEDS } from "./sessionHelpers";
 
 function listOfferedChoices(wordId, type) {
   const word = fixtureCourse.getWord(wordId);
@@ -104,4 +106,19 @@ test.each([
   expect(createFixtureFormItem(wordId, "perfect indicative active third plural").hint.kind).toBe(
     expected
   );
+});
+
+function createCourseFormItem(wordId, tags) {
+  const context = createItemContext(createContext(createProgressAt(61)));
+  return createFormItem(context, { chapterId: 61, wordId, tags: parseTags(tags) }, "production");
+}
+
+test("a superlative in -issimus is no model for facillimus", () => {
+  const { hint } = createCourseFormItem("facilis", "superlative nominative singular neuter");
+
+  expect(JSON.stringify(hint)).not.toContain("issim");
+});
+
+test("no ending is marked in magis", () => {
+  expect(createCourseFormItem("magnus", "adverb comparative").solution.endingRange).toBeNull();
 });

@@ -33,6 +33,14 @@ describe("tile selection", () => {
     expect(findTileError(item, order.split(" "))).toEqual(expected);
   });
 
+  test("no replacement is named when two missing tiles are similar", () => {
+    const clauses = [createClause("main", "amīcum", "amō")];
+
+    expect(
+      findTileError({ clauses, tiles: [{ id: "0", text: "amat" }] }, ["0"]).expected
+    ).toBeNull();
+  });
+
   test("two equal tiles can be swapped", () => {
     const clauses = [
       createClause("main", "tē", "videō"),

@@ -13,7 +13,7 @@ import {
 } from "@/domain/latin";
 
 import { listDisplayTags } from "../displayTags";
-import { getTagDistance, splitForm } from "../forms";
+import { getTagDistance, MAIN_CASES, splitForm } from "../forms";
 import type { Diagnosis, ItemBase } from "../types";
 import { summarizeWord } from "../wordSummary";
 
@@ -29,6 +29,18 @@ type FormAttempt = Readonly<{
 
 function isGender(tag: Tag): boolean {
   return GENDERS.some((gender) => gender === tag);
+}
+
+/** Returns the further cases that are spelt like `nearest`: the ablative for the dative rosīs. */
+function listOtherCases(nearest: Analysis, analyses: readonly Analysis[]): Tag[] {
+  const adjacentForms = analyses.filter(
+    ({ form, spelling }) =>
+      spelling === nearest.spelling && getTagDistance(form.tags, nearest.form.tags) === 2
+  );
+  return MAIN_CASES.filter(
+    (tag) =>
+      !nearest.form.tags.includes(tag) && adjacentForms.some(({ form }) => form.tags.includes(tag))
+  );
 }
 
 /** Reads `text` as the introduced form of `word` nearest to `expected`. */
@@ -60,7 +72,7 @@ export function diagnoseOtherForm(
   return {
     kind: "otherForm",
     given: nearest.spelling,
-    givenTags: listTags(nearest.form, expected),
+    givenTags: [...listTags(nearest.form, expected), ...listOtherCases(nearest, analyses)],
     expected: splitForm(word, expected),
     expectedTags: listTags(expected, nearest.form),
   };

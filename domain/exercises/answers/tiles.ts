@@ -32,8 +32,12 @@ export function findTileError(
   }
   if (surplusTexts.length > 0) {
     const [text] = surplusTexts;
-    const expected = missingTexts.find((missingText) => isSimilarTile(missingText, text)) ?? null;
-    return { kind: "wrongTile", text, expected };
+    const similarTexts = missingTexts.filter((missingText) => isSimilarTile(missingText, text));
+    return {
+      kind: "wrongTile",
+      text,
+      expected: similarTexts.length === 1 ? similarTexts[0] : null,
+    };
   }
   if (missingTexts.length > 0) {
     return { kind: "missingTiles", texts: missingTexts };

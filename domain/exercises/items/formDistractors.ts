@@ -1,6 +1,5 @@
 import type { Word } from "@/domain/course";
 import {
-  CASES,
   DEGREES,
   findForm,
   findForms,
@@ -14,7 +13,7 @@ import {
   VOICES,
 } from "@/domain/latin";
 
-import { getTagDistance } from "../forms";
+import { getTagDistance, MAIN_CASES } from "../forms";
 import { shuffleValues } from "../random";
 import type { Random } from "../types";
 import { MAX_DISTRACTOR_COUNT, MIN_DISTRACTOR_COUNT } from "./choices";
@@ -23,7 +22,7 @@ import { pickDistractorWords } from "./wordDistractors";
 
 /** The values of each category. The positive degree has no tag. */
 const TAG_CATEGORIES: readonly (readonly (Tag | undefined)[])[] = [
-  CASES.filter((tag) => tag !== "vocative" && tag !== "locative"),
+  MAIN_CASES,
   NUMBERS,
   GENDERS,
   PERSONS,

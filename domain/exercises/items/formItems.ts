@@ -85,6 +85,13 @@ function findModelHint(
   const isEligible = (other: Word): boolean =>
     !other.lemmaPlain.endsWith(word.lemmaPlain) && isTypicalOfClass(other, tags);
   const model = pickClassForm(context, getCardClass(word, form), tags, isEligible);
+  // fortissimus is no model for ācerrimus.
+  if (
+    tags.includes("superlative") &&
+    model?.form.stem.endsWith("issim") !== form.stem.endsWith("issim")
+  ) {
+    return undefined;
+  }
   return (
     model && { kind: "modelForm", lemma: model.word.lemma, form: splitForm(model.word, model.form) }
   );
