@@ -39,7 +39,7 @@ export function createWordSearch(
     words.forEach((word, index) => {
       const lemmaOffset = word.lemmaPlain.indexOf(latin);
       const meaningKey = meaningKeys[index];
-      const hasMeaning = meaningKey.includes(meaning);
+      const hasMeaning = meaning !== "" && meaningKey.includes(meaning);
       if (word.lemmaPlain === latin) {
         exactLemmas.push(word);
       } else if (
@@ -70,10 +70,11 @@ function normalizeQuery(query: string): string {
   return stripMacra(normalizeLatin(query.replace(/[.,;:!?"„“”|]/g, " ")));
 }
 
-/** Maps ä, ae and a to one letter, likewise ö and ü, and ß to ss. */
+/** Drops punctuation. Maps ä, ae and a to one letter, likewise ö and ü, and ß to ss. */
 function foldMeaning(text: string): string {
   return text
     .toLowerCase()
+    .replace(/[.,;:!?()'’]/g, "")
     .replace(/ä|ae/g, "a")
     .replace(/ö|oe/g, "o")
     .replace(/ü|ue/g, "u")

@@ -47,3 +47,13 @@ test("an empty query lists every word in course order", () => {
 test("finds a word despite a typo", () => {
   expect(createSearch().findSimilar("apropinquare")[0].lemma).toBe("appropinquāre");
 });
+
+test.each([
+  ["warten auf", "de", "exspectāre"],
+  ["warten (auf)", "de", "exspectāre"],
+  ["take care of", "en", "cūrāre"],
+  ["soldier's pay", "en", "stīpendium"],
+  ["soldier’s pay", "en", "stīpendium"],
+])("ignores brackets and the kind of apostrophe in %j", (query, language, expected) => {
+  expect(findLemmas(query, 104, language)).toContain(expected);
+});
