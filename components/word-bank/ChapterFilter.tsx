@@ -21,14 +21,18 @@ export function ChapterFilter({ chapterIds, onChange }: ChapterFilterProps): Rea
   const { course } = useServices();
   const highestOpenChapterId = useProgressStore((state) => state.highestOpenChapterId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isReached = (chapterId: number): boolean => chapterId <= highestOpenChapterId;
+  // A boss chapter has no words.
+  const isSelectable = (chapterId: number): boolean =>
+    chapterId <= highestOpenChapterId && !course.getChapter(chapterId).isBoss;
 
   function formatSelection(): string {
     const [first, last] = [chapterIds[0], chapterIds[chapterIds.length - 1]];
     if (chapterIds.length <= 1) {
       return first ? t("common.chapter", { chapterId: first }) : t("words.filter.all");
     }
-    const isRange = last - first + 1 === chapterIds.length;
+    const isRange = course.chapters
+      .slice(first - 1, last)
+      .every(({ id }) => chapterIds.includes(id) || !isSelectable(id));
     return isRange
       ? t("words.filter.range", { first, last })
       : t("words.filter.several", { chapterCount: chapterIds.length });
@@ -72,14 +76,14 @@ export function ChapterFilter({ chapterIds, onChange }: ChapterFilterProps): Rea
       >
         <Text color="textMuted">{t("words.filter.message")}</Text>
         {course.sections
-          .filter((section) => isReached(section.chapterIds[0]))
+          .filter((section) => isSelectable(section.chapterIds[0]))
           .map((section) => (
             <View key={section.id} style={styles.section}>
               <Text role="heading" variant="inscription" color="info">
                 {section.town}
               </Text>
               <View style={styles.tiles}>
-                {section.chapterIds.filter(isReached).map((chapterId) => (
+                {section.chapterIds.filter(isSelectable).map((chapterId) => (
                   <Tile
                     key={chapterId}
                     role="checkbox"

@@ -76,3 +76,23 @@ test("the sound setting hides the play button", async () => {
 
   expect(screen.queryByRole("button", { name: "Play pronunciation" })).toBeNull();
 });
+
+test("the filter omits a boss chapter, which has no words", async () => {
+  await renderApp(await createFakeDevice({ chapterId: 9 }), "/words");
+
+  await pressButton("All chapters");
+
+  expect(screen.getByRole("checkbox", { name: "Chapter 9" })).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: "Chapter 8" })).toBeNull();
+});
+
+test("a selection across a boss chapter is shown as a range", async () => {
+  await renderApp(await createFakeDevice({ chapterId: 9 }), "/words");
+  await pressButton("All chapters");
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "Chapter 7" }));
+  fireEvent.press(screen.getByRole("checkbox", { name: "Chapter 9" }));
+  await pressButton("Show words");
+
+  expect(screen.getByRole("button", { name: "Chapters 7–9" })).toBeOnTheScreen();
+});
