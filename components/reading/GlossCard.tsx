@@ -8,6 +8,7 @@ import { Span, Text } from "@/components/text";
 import { formatEntryDetails, PlayButton } from "@/components/word";
 import { SPACING } from "@/constants/layout";
 import type { Token } from "@/domain/course";
+import { GENDER_ABBREVIATIONS } from "@/domain/latin";
 import { getGloss } from "@/domain/reading";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useServices";
@@ -20,8 +21,8 @@ export function GlossCard({ token, chapterId }: GlossCardProps): ReactNode {
   const { t, i18n } = useTranslation();
   const gloss = getGloss(useServices().course, chapterId, token);
   const meanings = gloss.meanings[useSetting("language")].join(", ");
-  const formLabels = gloss.readings.map(({ tags, genders }) =>
-    `${formatTags(tags, i18n)} ${genders.map((gender) => `${gender[0]}.`).join("/")}`.trim()
+  const formLabels = gloss.analyses.map(({ tags, genders }) =>
+    `${formatTags(tags, i18n)} ${genders.map((gender) => GENDER_ABBREVIATIONS[gender]).join("/")}`.trim()
   );
   useAnnouncement([gloss.lemma, meanings, ...formLabels].join(". "));
 

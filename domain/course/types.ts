@@ -227,7 +227,6 @@ export type GlossaryEntry = {
   /** The dictionary entry as shown, such as `Rōma, Rōmae f.`. */
   citation: string;
   meanings: Localized<string[]>;
-  isName: boolean;
 };
 
 export type ChapterBody = {

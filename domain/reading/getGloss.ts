@@ -1,37 +1,44 @@
-import type { Course, GlossaryEntry, Token } from "@/domain/course";
-import { formatDictionaryEntry, GENDERS, getDisplayTags, type Tag } from "@/domain/latin";
+import { groupByKey } from "@/domain/collections";
+import type { Course, GlossaryEntry, Token, Word } from "@/domain/course";
+import {
+  formatDictionaryEntry,
+  type Gender,
+  GENDERS,
+  getDisplayTags,
+  type Tag,
+} from "@/domain/latin";
 
-/** Analyses that differ only in gender are one reading. */
-type FormReading = { tags: Tag[]; genders: Tag[] };
+/** The analyses that differ only in gender. */
+type AnalysisGroup = { tags: Tag[]; genders: Gender[] };
 
-type Gloss = GlossaryEntry & { readings: FormReading[] };
-
-const GENDER_TAGS: readonly Tag[] = GENDERS;
+type Gloss = GlossaryEntry & { analyses: AnalysisGroup[] };
 
 export function getGloss(course: Course, chapterId: number, token: Token): Gloss {
+  const { glossary } = course.getChapterBody(chapterId);
+  const entry = glossary[token.wordId] ?? createGlossaryEntry(course.getWord(token.wordId));
   const word = course.findWord(token.wordId);
-  if (!word) {
-    return {
-      ...course.getChapterBody(chapterId).glossary[token.wordId],
-      readings: groupAnalyses(token.analyses),
-    };
-  }
-  return {
-    lemma: word.lemma,
-    citation: formatDictionaryEntry(word),
-    meanings: word.meanings,
-    isName: false,
-    readings: groupAnalyses(token.analyses.map((tags) => getDisplayTags(word, tags))),
-  };
+  const analyses = token.analyses
+    .map((tags) => (word ? getDisplayTags(word, tags) : tags))
+    .filter((tags) => tags.length > 0);
+  return { ...entry, analyses: groupAnalyses(analyses) };
 }
 
-function groupAnalyses(analyses: readonly (readonly Tag[])[]): FormReading[] {
-  const readings = new Map<string, FormReading>();
-  for (const analysis of analyses.filter((tags) => tags.length > 0)) {
-    const tags = analysis.filter((tag) => !GENDER_TAGS.includes(tag));
-    const reading = readings.get(tags.join()) ?? { tags, genders: [] };
-    reading.genders.push(...analysis.filter((tag) => GENDER_TAGS.includes(tag)));
-    readings.set(tags.join(), reading);
-  }
-  return [...readings.values()];
+export function createGlossaryEntry(word: Word): GlossaryEntry {
+  return { lemma: word.lemma, citation: formatDictionaryEntry(word), meanings: word.meanings };
+}
+
+function groupAnalyses(analyses: readonly (readonly Tag[])[]): AnalysisGroup[] {
+  const groups = groupByKey(analyses, (tags) => omitGender(tags).join());
+  return [...groups.values()].map((group) => ({
+    tags: omitGender(group[0]),
+    genders: group.flat().filter(isGender),
+  }));
+}
+
+function omitGender(tags: readonly Tag[]): Tag[] {
+  return tags.filter((tag) => !isGender(tag));
+}
+
+function isGender(tag: Tag): tag is Gender {
+  return GENDERS.some((gender) => gender === tag);
 }

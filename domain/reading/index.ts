@@ -1,2 +1,2 @@
 export { finishReading } from "./finishReading";
-export { getGloss } from "./getGloss";
+export { createGlossaryEntry, getGloss } from "./getGloss";

@@ -1,7 +1,6 @@
 import type { ChapterBody, ExerciseSet, GlossaryEntry, Token, Word } from "@/domain/course";
-import { formatDictionaryEntry } from "@/domain/latin";
+import { createGlossaryEntry } from "@/domain/reading";
 
-import { isName } from "../dictionary/entries";
 import { collectPhrases } from "../sentences/clauses";
 import { compileSentences } from "../sentences/sentences";
 import type { SourceDirectory } from "../source/yamlFile";
@@ -55,14 +54,6 @@ function createGlossary(words: Word[], tokens: Token[]): Record<string, Glossary
   return Object.fromEntries(
     words
       .filter((word) => usedWordIds.has(word.id))
-      .map((word) => [
-        word.id,
-        {
-          lemma: word.lemma,
-          citation: formatDictionaryEntry(word),
-          meanings: word.meanings,
-          isName: isName(word),
-        },
-      ])
+      .map((word) => [word.id, createGlossaryEntry(word)])
   );
 }

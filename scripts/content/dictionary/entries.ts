@@ -80,10 +80,6 @@ export function compileEntries(entries: Record<string, unknown>, source: EntrySo
   });
 }
 
-export function isName(word: Word): boolean {
-  return NAME_ID_PATTERN.test(word.id);
-}
-
 function createWord(
   id: string,
   entry: z.infer<typeof entrySchema>,
