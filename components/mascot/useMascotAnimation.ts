@@ -72,7 +72,7 @@ function useBlink(isEnabled: boolean): SharedValue<number> {
   return blink;
 }
 
-/** Drives the rig on the UI thread. It holds still on an unfocused screen and under reduced motion. */
+/** Drives the rig on the UI thread. Reduced motion stops it, and an unfocused screen stops its loops. */
 export function useMascotAnimation(pose: MascotPose, hasOpenEyes: boolean): MascotAnimation {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
@@ -86,8 +86,10 @@ export function useMascotAnimation(pose: MascotPose, hasOpenEyes: boolean): Masc
   const idlePhase = useIdlePhase(isAnimated);
   const blink = useBlink(isAnimated && hasOpenEyes);
 
+  // Inside a memoised component, React 19.2 keeps the first closure that useEffectEvent receives,
+  // so this function must not read a value that changes, such as `isFocused`.
   function playGesture(candidates: MascotGesture[]): void {
-    if (!isAnimated) {
+    if (isMotionReduced) {
       return;
     }
     previousGestureIndex = selectVariantIndex(candidates.length, previousGestureIndex, Math.random);
