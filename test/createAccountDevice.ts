@@ -1,7 +1,7 @@
-import { createFakeDevice } from "@/dev/fakes/fakeDevice";
+import { createFakeDevice, loadRepository } from "@/dev/fakes/fakeDevice";
 import type { LearnerOptions } from "@/dev/scenarios/createLearner";
 import { type AccountOptions, seedAccount } from "@/dev/scenarios/seedAccount";
-import { ProgressRepository, ResponseCache } from "@/services/storage";
+import { ResponseCache } from "@/services/storage";
 
 /** A device whose fake server has the test account and a league. */
 export async function createAccountDevice(
@@ -9,8 +9,7 @@ export async function createAccountDevice(
   learner: LearnerOptions = { chapterId: 3, todayXp: 60 }
 ) {
   const device = await createFakeDevice(learner);
-  const progressRepository = new ProgressRepository(device.storage, "en");
-  await progressRepository.load();
+  const progressRepository = await loadRepository(device.storage);
   const responseCache = new ResponseCache(device.storage);
   await seedAccount(
     device.server,

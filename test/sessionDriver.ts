@@ -5,7 +5,18 @@ import { createRandom, type ExerciseItem } from "@/domain/exercises";
 import { getCorrectAnswer, getWrongAnswer } from "@/scripts/simulation";
 import { course } from "@/services/course";
 
-import { pressButton } from "./interactions";
+import { advanceTimers, pressButton } from "./interactions";
+
+export const LESSON_URL = "/exercise?kind=lesson&chapterId=1&setId=1.1";
+export const BOSS_URL = "/exercise?kind=boss&chapterId=8";
+
+/** Presses Start and waits for the countdown, which sets one timer for each second. */
+export async function startFlashRound() {
+  await pressButton("Start");
+  for (let second = 0; second < 3; second++) {
+    await advanceTimers(1000);
+  }
+}
 
 /** Skips word introductions and returns the item on screen. */
 export async function readItem(): Promise<ExerciseItem> {

@@ -1,4 +1,4 @@
-import type { FakeDevice } from "@/dev/fakes/fakeDevice";
+import { type FakeDevice, loadRepository } from "@/dev/fakes/fakeDevice";
 import { getWordCardTarget } from "@/domain/exercises";
 import { createChanges, type ProgressChanges } from "@/domain/progress";
 import { createReviewCard } from "@/domain/scheduling";
@@ -10,8 +10,7 @@ export function readStoredProgress(device: FakeDevice) {
 }
 
 export async function storeChanges(device: FakeDevice, changes: Partial<ProgressChanges>) {
-  const repository = new ProgressRepository(device.storage, "en");
-  await repository.load();
+  const repository = await loadRepository(device.storage);
   await repository.save(createChanges(changes));
 }
 

@@ -31,12 +31,17 @@ export type FakeDevice = {
   server: FakeServer;
 };
 
+export async function loadRepository(storage: FakeKeyValueStore): Promise<ProgressRepository> {
+  const repository = new ProgressRepository(storage, "en");
+  await repository.load();
+  return repository;
+}
+
 /** Without `learner` the device has a fresh install. */
 export async function createFakeDevice(learner?: LearnerOptions): Promise<FakeDevice> {
   const storage = new FakeKeyValueStore();
   if (learner) {
-    const repository = new ProgressRepository(storage, "en");
-    await repository.load();
+    const repository = await loadRepository(storage);
     await repository.replaceAll(createLearner(course, learner, START_TIME), null);
   }
   return {

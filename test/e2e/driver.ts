@@ -36,14 +36,14 @@ export class AppDriver {
 
   /** Skips word introductions and returns the item on screen, read from the props of its screen. */
   async readItem(): Promise<ExerciseItem> {
-    const check = this.getButton(this.t("exercise.check"));
-    const gotIt = this.getButton(this.t("exercise.gotIt"));
-    await check.or(gotIt).waitFor();
-    if (await gotIt.isVisible()) {
-      await gotIt.click();
+    const checkButton = this.getButton(this.t("exercise.check"));
+    const dismissButton = this.getButton(this.t("exercise.gotIt"));
+    await checkButton.or(dismissButton).waitFor();
+    if (await dismissButton.isVisible()) {
+      await dismissButton.click();
       return this.readItem();
     }
-    return check.evaluate((element) => {
+    return checkButton.evaluate((element) => {
       let fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1];
       while (!fiber.memoizedProps?.item) {
         fiber = fiber.return;

@@ -6,10 +6,8 @@ import { findCard } from "@/domain/progress";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
 import { renderApp } from "../renderApp";
-import { answerItems, enterAnswer, readItem } from "../sessionDriver";
+import { answerItems, BOSS_URL, enterAnswer, readItem, startFlashRound } from "../sessionDriver";
 import { readStoredProgress, storeDueWordCard } from "../storedProgress";
-
-const BOSS_URL = "/exercise?kind=boss&chapterId=8";
 
 function getChapterNode(chapterId, state) {
   return screen.getByRole("button", { name: new RegExp(`^Chapter ${chapterId}, .*, ${state}`) });
@@ -77,10 +75,7 @@ test("5: at chapter 3 the word bank filter offers chapters 1 to 3", async () => 
 test("5: at chapter 3 flash items use no later word", async () => {
   const device = await createFakeDevice({ chapterId: 3 });
   await renderApp(device, "/flash");
-  await pressButton("Start");
-  for (let second = 0; second < 3; second++) {
-    await advanceTimers(1000);
-  }
+  await startFlashRound();
 
   const chapterIds = [];
   for (let index = 0; index < 25; index++) {

@@ -5,27 +5,33 @@ import { listCards, listLogs } from "@/domain/progress";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
 import { renderApp } from "../renderApp";
-import { advanceToItemType, answerItems, enterAnswer, readItem } from "../sessionDriver";
+import {
+  advanceToItemType,
+  answerItems,
+  BOSS_URL,
+  enterAnswer,
+  LESSON_URL,
+  readItem,
+} from "../sessionDriver";
 import { readStoredProgress } from "../storedProgress";
 
-const LESSON_URL = "/exercise?kind=lesson&chapterId=1&setId=1.1";
 const CHAPTER_TEST_URL = "/exercise?kind=chapterTest&chapterId=1";
 
-async function startSession(url) {
+async function renderFirstChapter(url) {
   const device = await createFakeDevice({ chapterId: 1 });
   await renderApp(device, url);
   return device;
 }
 
 test("offers the grammar unit before a chapter's first set", async () => {
-  await startSession("/chapter/1");
+  await renderFirstChapter("/chapter/1");
   await pressButton("Start with set 1");
 
   expect(screen).toHavePathname("/chapter/1/grammar");
 });
 
 test("plays a new word when it is introduced", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   const [wordId] = device.audioPlayer.playedWordIds;
 
   expect(
@@ -34,7 +40,7 @@ test("plays a new word when it is introduced", async () => {
 });
 
 test("a perfect lesson earns 10 XP and 6 bones", async () => {
-  await startSession(LESSON_URL);
+  await renderFirstChapter(LESSON_URL);
   await answerItems(10);
 
   expect(screen.getByLabelText("XP: +10")).toBeOnTheScreen();
@@ -42,7 +48,7 @@ test("a perfect lesson earns 10 XP and 6 bones", async () => {
 });
 
 test("a hint lowers the card's easiness", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   await readItem();
   await pressButton("Hint");
   await answerItems(1);
@@ -51,7 +57,7 @@ test("a hint lowers the card's easiness", async () => {
 });
 
 test("Check tapped twice records one answer and one reward", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   await answerItems(9);
   await enterAnswer();
   const checkButton = screen.getByRole("button", { name: "Check" });
@@ -67,7 +73,7 @@ test("Check tapped twice records one answer and one reward", async () => {
 });
 
 test("the second tap on Check does not dismiss the feedback", async () => {
-  await startSession(LESSON_URL);
+  await renderFirstChapter(LESSON_URL);
   await enterAnswer();
   fireEvent.press(screen.getByRole("button", { name: "Check" }));
   fireEvent.press(screen.getByRole("button", { name: "Continue" }));
@@ -76,7 +82,7 @@ test("the second tap on Check does not dismiss the feedback", async () => {
 });
 
 test("a tile tapped in and out ten times is neither lost nor doubled", async () => {
-  await startSession(CHAPTER_TEST_URL);
+  await renderFirstChapter(CHAPTER_TEST_URL);
   await advanceToItemType("buildSentence");
   const getTiles = (testId) => within(screen.getByTestId(testId)).queryAllByRole("button");
   const tileCount = getTiles("sentence-bank").length;
@@ -93,7 +99,7 @@ test("a tile tapped in and out ten times is neither lost nor doubled", async () 
 });
 
 test("the answer field has no autocorrection, suggestions or capitals", async () => {
-  await startSession(CHAPTER_TEST_URL);
+  await renderFirstChapter(CHAPTER_TEST_URL);
   await advanceToItemType("typeForm");
 
   expect(screen.getByLabelText("Your answer").props).toMatchObject({
@@ -105,7 +111,7 @@ test("the answer field has no autocorrection, suggestions or capitals", async ()
 });
 
 test("a blank answer cannot be submitted", async () => {
-  await startSession(CHAPTER_TEST_URL);
+  await renderFirstChapter(CHAPTER_TEST_URL);
   await advanceToItemType("typeForm");
   typeText("Your answer", "  ");
 
@@ -113,7 +119,7 @@ test("a blank answer cannot be submitted", async () => {
 });
 
 test("cancelling the question on close keeps the session", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   device.dialogs.isConfirmed = false;
   await pressButton("Close");
 
@@ -121,7 +127,7 @@ test("cancelling the question on close keeps the session", async () => {
 });
 
 test("leaving a session keeps its cards and earns no XP", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   await answerItems(1);
   await pressButton("Close");
 
@@ -131,7 +137,7 @@ test("leaving a session keeps its cards and earns no XP", async () => {
 });
 
 test("replaying mistakes changes no progress", async () => {
-  const device = await startSession(LESSON_URL);
+  const device = await renderFirstChapter(LESSON_URL);
   await answerItems(2, false);
   await answerItems(8);
   const progress = await readStoredProgress(device);
@@ -143,7 +149,7 @@ test("replaying mistakes changes no progress", async () => {
 });
 
 test("a passed chapter test leads on to the next chapter's test", async () => {
-  await startSession("/chapter/1");
+  await renderFirstChapter("/chapter/1");
   await pressButton(/^Know this already/);
   await answerItems(2, false);
   await answerItems(8);
@@ -154,7 +160,7 @@ test("a passed chapter test leads on to the next chapter's test", async () => {
 
 test("12 of 15 beats the boss", async () => {
   const device = await createFakeDevice({ chapterId: 8 });
-  await renderApp(device, "/exercise?kind=boss&chapterId=8");
+  await renderApp(device, BOSS_URL);
   await answerItems(3, false);
   await answerItems(12);
 
@@ -183,7 +189,7 @@ test.each([
   "/exercise?kind=review",
   "/nowhere",
 ])("the link %s is refused at chapter 1", async (url) => {
-  await startSession(url);
+  await renderFirstChapter(url);
 
   expect(screen.getByText("This way is closed")).toBeOnTheScreen();
 });

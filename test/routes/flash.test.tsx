@@ -4,16 +4,13 @@ import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 
 import { advanceTimers, pressButton } from "../interactions";
 import { renderApp } from "../renderApp";
-import { enterAnswer } from "../sessionDriver";
+import { enterAnswer, startFlashRound } from "../sessionDriver";
 
 /** Starts a round and gives one answer for each of `results`. */
 async function playRound(results) {
   const device = await createFakeDevice({ chapterId: 3 });
   await renderApp(device, "/flash");
-  await pressButton("Start");
-  for (let second = 0; second < 3; second++) {
-    await advanceTimers(1000);
-  }
+  await startFlashRound();
   for (const isCorrect of results) {
     await enterAnswer(isCorrect);
     await advanceTimers(1400);

@@ -8,9 +8,7 @@ import { courseSource } from "@/generated/course";
 
 import { advanceTimers, pressButton, typeText } from "../interactions";
 import { renderApp } from "../renderApp";
-import { answerItems, readItem } from "../sessionDriver";
-
-const LESSON_URL = "/exercise?kind=lesson&chapterId=1&setId=1.1";
+import { answerItems, BOSS_URL, LESSON_URL, readItem } from "../sessionDriver";
 
 async function openTab(href) {
   act(() => router.navigate(href));
@@ -37,7 +35,7 @@ test("a tab keeps its state after its first focus", async () => {
 });
 
 test("the mascot stays mounted from one item to the next", async () => {
-  await renderApp(await createFakeDevice({ chapterId: 8 }), "/exercise?kind=boss&chapterId=8");
+  await renderApp(await createFakeDevice({ chapterId: 8 }), BOSS_URL);
   const mascot = screen.getByTestId("mascot-boss", { includeHiddenElements: true });
   await answerItems(1);
 
@@ -45,7 +43,7 @@ test("the mascot stays mounted from one item to the next", async () => {
 });
 
 test("the next item starts without the previous draft", async () => {
-  await renderApp(await createFakeDevice({ chapterId: 8 }), "/exercise?kind=boss&chapterId=8");
+  await renderApp(await createFakeDevice({ chapterId: 8 }), BOSS_URL);
   await answerItems(1);
 
   expect(screen.getByRole("button", { name: "Check" })).toBeDisabled();
@@ -54,10 +52,10 @@ test("the next item starts without the previous draft", async () => {
 test("the screen reader announces a hint", async () => {
   await renderApp(await createFakeDevice({ chapterId: 1 }), LESSON_URL);
   await readItem();
-  const announce = jest.mocked(AccessibilityInfo).announceForAccessibility.mockClear();
+  const announcementMock = jest.mocked(AccessibilityInfo).announceForAccessibility.mockClear();
   await pressButton("Hint");
 
-  expect(screen.getByRole("alert")).toHaveTextContent(announce.mock.calls[0][0]);
+  expect(screen.getByRole("alert")).toHaveTextContent(announcementMock.mock.calls[0][0]);
 });
 
 if (Platform.OS === "android") {

@@ -4,7 +4,7 @@ import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 
 import { pressButton } from "../interactions";
 import { renderApp } from "../renderApp";
-import { answerItems } from "../sessionDriver";
+import { answerItems, LESSON_URL } from "../sessionDriver";
 import { readStoredProgress } from "../storedProgress";
 
 test("a failed read shows an error, and Retry finds the progress intact", async () => {
@@ -21,7 +21,7 @@ test("a failed read shows an error, and Retry finds the progress intact", async 
 
 test("a failed write shows an error, and Retry saves every answer", async () => {
   const device = await createFakeDevice({ chapterId: 1 });
-  await renderApp(device, "/exercise?kind=lesson&chapterId=1&setId=1.1");
+  await renderApp(device, LESSON_URL);
   device.storage.failWrites = true;
   await answerItems(3);
   expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();

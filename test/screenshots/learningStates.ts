@@ -13,13 +13,13 @@ const READING_URL = "/chapter/8/reading?scenario=before-boss";
 function createItemState(
   url: string,
   type: ExerciseItem["type"],
-  finish?: ScreenState[1]
+  reachState?: ScreenState[1]
 ): ScreenState {
   return [
     url,
     async (app) => {
       await app.advanceToItemType(type);
-      await finish?.(app);
+      await reachState?.(app);
     },
   ];
 }

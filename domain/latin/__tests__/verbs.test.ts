@@ -172,7 +172,7 @@ describe("errors", () => {
       "amāre, amō, amāvī, amātus",
       '"amātus" must be a supine in -um or a future participle in -ūrus',
     ],
-  ])("rejects %s", (parts, message) => {
-    expect(() => inflectLexeme(createVerb(parts))).toThrow(message);
+  ])("rejects %s", (parts, expected) => {
+    expect(() => inflectLexeme(createVerb(parts))).toThrow(expected);
   });
 });

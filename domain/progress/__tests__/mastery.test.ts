@@ -11,18 +11,9 @@ import {
   recordBossResult,
   recordChapterTestResult,
   scoreTarget,
-  summarizeProgress,
 } from "..";
 import type { LearnerProgress, TargetScore } from "..";
-import {
-  buildCard,
-  buildChapterProgress,
-  buildCourse,
-  buildLog,
-  buildProgress,
-  buildSet,
-  parseTime,
-} from "./builders";
+import { buildChapterProgress, buildCourse, buildProgress, buildSet, parseTime } from "./builders";
 
 const now = parseTime("2027-03-01 10:00");
 const course = buildCourse();
@@ -115,6 +106,13 @@ describe("unlocking", () => {
     const confirmed = mergeChanges(merged, confirmMastery(merged, course, now));
 
     expect(listChapterStates(confirmed, correctedCourse)).toEqual(["mastered", "open"]);
+  });
+
+  test("confirmMastery does not write a confirmed chapter again", () => {
+    const progress = buildScoredProgress({ word: 2, form: 2, sentence: 1 });
+
+    const confirmed = mergeChanges(progress, confirmMastery(progress, course, now));
+
     expect(confirmMastery(confirmed, course, now).chapters).toEqual([]);
   });
 
@@ -180,24 +178,4 @@ test("markGrammarSeen changes the chapter only once", () => {
 
   expect(progress.chapters[1].grammarSeen).toBe(true);
   expect(markGrammarSeen(progress, 1, now).chapters).toEqual([]);
-});
-
-describe("summarizeProgress", () => {
-  test("reports the chapter, the XP and the latest answer or session", () => {
-    const progress = buildProgress({
-      chapters: [buildChapterProgress({ chapterId: 2, mastered: true })],
-      logs: [buildLog("2027-02-27 10:00"), buildLog("2027-03-01 09:00")],
-      cards: [buildCard({ updatedAt: now })],
-    });
-
-    expect(summarizeProgress(progress, course)).toEqual({
-      highestOpenChapterId: 3,
-      totalXp: 20,
-      lastActiveAt: now,
-    });
-  });
-
-  test("has no lastActiveAt for a new learner", () => {
-    expect(summarizeProgress(buildProgress(), course).lastActiveAt).toBeNull();
-  });
 });

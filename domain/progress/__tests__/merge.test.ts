@@ -120,7 +120,15 @@ describe("mergeChanges", () => {
     expect(recentAnswers[49]).toEqual({ skill: "form", correct: false });
   });
 
-  test("copies only the changed card group and leaves its input unchanged", () => {
+  test("leaves its input unchanged", () => {
+    const progress = buildProgress({ cards: [buildCard()] });
+
+    mergeChanges(progress, { cards: [buildCard({ lapses: 1, updatedAt: 200, writeId: "b" })] });
+
+    expect(progress.cardsByChapter[1].amare.lapses).toBe(0);
+  });
+
+  test("copies only the changed card group", () => {
     const progress = buildProgress({
       cards: [buildCard(), buildCard({ id: "rosa", chapterId: 2 })],
       logs: [buildLog("2027-03-01 10:00")],
@@ -130,7 +138,6 @@ describe("mergeChanges", () => {
       cards: [buildCard({ lapses: 1, updatedAt: 200, writeId: "b" })],
     });
 
-    expect(progress.cardsByChapter[1].amare.lapses).toBe(0);
     expect(merged.cardsByChapter[2]).toBe(progress.cardsByChapter[2]);
     expect(merged.logsByMonth).toBe(progress.logsByMonth);
   });

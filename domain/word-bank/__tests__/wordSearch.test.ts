@@ -24,8 +24,8 @@ test.each([
   ["der Freund", "amīcus"],
   ["maedchen", "puella"],
   ["GROSS", "magnus"],
-])("ranks for %j first: %s", (query, lemma) => {
-  expect(findLemmas(query)[0]).toBe(lemma);
+])("the first match for %j is %s", (query, expected) => {
+  expect(findLemmas(query)[0]).toBe(expected);
 });
 
 test("finds both words that differ only in a macron", () => {

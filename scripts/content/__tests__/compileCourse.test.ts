@@ -2,7 +2,6 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { parseChapterIds } from "../commandLine";
 import { checkChapters, checkWords, compileCourse } from "../compileCourse";
 import { createCourseExport } from "../courseExport";
 import { formatError } from "../source/errors";
@@ -86,14 +85,6 @@ test("exports a word with its example and its forms", () => {
 
   expect(word.example.la).toBe("Iūlia puella est.");
   expect(word.forms).toContainEqual({ tags: ["genitive", "plural"], spellings: ["puellārum"] });
-});
-
-test("parses chapter ranges and lists", () => {
-  expect(parseChapterIds("12,9-10")).toEqual([9, 10, 12]);
-});
-
-test.each(["0", "105", "12-9", "twelve", ""])("rejects the chapter argument %j", (text) => {
-  expect(() => parseChapterIds(text)).toThrow("--chapter expects ids from 1 to 104");
 });
 
 describe("writeCourse", () => {

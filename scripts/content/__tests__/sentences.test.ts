@@ -136,9 +136,14 @@ test.each([
   expect(compileLine("[O Tē] [V amāvit].", `not: amant, ${distractor}`).errors).toEqual([expected]);
 });
 
-test("allows the plural imperative as a distractor only where an address shows the number", () => {
+test("allows the plural imperative as a distractor where an address shows the number", () => {
   expect(compileLine("[V Vidē], [Voc Mārce]!", "not: vidēte, Mārcus").errors).toEqual([]);
-  expect(compileLine("[V Vidē] [O rosam]!", "not: vidēte, rosa").errors).toHaveLength(1);
+});
+
+test("reports the plural imperative as a distractor without an address", () => {
+  expect(compileLine("[V Vidē] [O rosam]!", "not: vidēte, rosa").errors).toEqual([
+    'distractor "vidēte" fits a translation as well as the tile "vidē"',
+  ]);
 });
 
 test("reports a word of a later set, with its line", () => {
