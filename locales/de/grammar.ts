@@ -95,15 +95,6 @@ export const grammar = {
     conjunction: "Konjunktion",
     particle: "Partikel",
   },
-  clauses: {
-    main: "Hauptsatz",
-    subordinate: "Nebensatz",
-    relative: "Relativsatz",
-    indirectQuestion: "indirekte Frage",
-    accusativeWithInfinitive: "AcI",
-    ablativeAbsolute: "Ablativus absolutus",
-    participlePhrase: "Participium coniunctum",
-  },
   enclitics: {
     que: "-que: und",
     ne: "-ne: leitet eine Frage ein",

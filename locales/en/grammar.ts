@@ -95,15 +95,6 @@ export const grammar = {
     conjunction: "conjunction",
     particle: "particle",
   },
-  clauses: {
-    main: "main clause",
-    subordinate: "subordinate clause",
-    relative: "relative clause",
-    indirectQuestion: "indirect question",
-    accusativeWithInfinitive: "accusative and infinitive",
-    ablativeAbsolute: "ablative absolute",
-    participlePhrase: "participle phrase",
-  },
   enclitics: { que: "-que: and", ne: "-ne: asks a question", ve: "-ve: or", cum: "-cum: with" },
   forms: "Forms",
 };
