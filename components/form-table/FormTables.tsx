@@ -35,13 +35,14 @@ export function FormTables({
 }: FormTablesProps): ReactNode {
   const { i18n } = useTranslation();
   const { course } = useServices();
-  const forms = inflectLexeme(word).filter(
-    (form) => hasTags(form, tags) && course.isFormIntroduced(word, form.tags, chapterId)
-  );
+  const forms = inflectLexeme(word)
+    .filter((form) => hasTags(form, tags) && course.isFormIntroduced(word, form.tags, chapterId))
+    .map((form) => ({ ...form, tags: getDisplayTags(word, form.tags) }));
+  const focusedDisplayTags = getDisplayTags(word, focusedTags);
   const tables = createFormTables(forms, useSetting("caseOrder"));
   const [expandedByIndex, setExpandedByIndex] = useState<Partial<Record<number, boolean>>>({});
   const focusedIndex = tables.findIndex(({ rows }) =>
-    rows.some(({ cells }) => cells.some((form) => form && hasTags(form, focusedTags)))
+    rows.some(({ cells }) => cells.some((form) => form && hasTags(form, focusedDisplayTags)))
   );
 
   if (tables.length === 0) {
@@ -59,7 +60,7 @@ export function FormTables({
         return (
           <View key={index}>
             <ListRow
-              title={formatTags(getDisplayTags(word, table.titleTags), i18n)}
+              title={formatTags(table.titleTags, i18n)}
               isExpanded={isExpanded}
               onPress={() => setExpandedByIndex({ ...expandedByIndex, [index]: !isExpanded })}
             />

@@ -51,6 +51,13 @@ test("the table shows only the cases introduced so far", async () => {
   expect(screen.queryByLabelText(/^genitive/)).toBeNull();
 });
 
+test("the table of a deponent names no voice", async () => {
+  await renderApp(await createFakeDevice({ chapterId: 75 }), "/word/hortari");
+  await pressButton("infinitive");
+
+  expect(screen.getByLabelText("present: hortārī")).toBeOnTheScreen();
+});
+
 test("the play button plays the word", async () => {
   const device = await createFakeDevice({ chapterId: 2 });
   await renderApp(device, "/word/rosa");

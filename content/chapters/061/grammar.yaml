@@ -1,6 +1,6 @@
 - topic: adjective
   title: Die Steigerung der Adverbien | Comparison of adverbs
-  tables: [velox adv comp, velox adv superl]
+  tables: [velox adv, bonus adv]
   de: |
     Auch Adverbien lassen sich steigern. Du gehst dabei vom Adjektiv aus:
 
