@@ -1,5 +1,5 @@
 import type { Course, Language, Localized, Word } from "@/domain/course";
-import { memoize } from "@/domain/latin/memoize";
+import { memoize } from "@/domain/collections";
 
 import { listCourseWords } from "./wordIndex";
 

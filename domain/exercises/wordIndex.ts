@@ -1,5 +1,5 @@
 import type { Course, Word } from "@/domain/course";
-import { memoize } from "@/domain/latin/memoize";
+import { memoize } from "@/domain/collections";
 
 function groupWords(course: Course, getKeys: (word: Word) => string[]): Map<string, Word[]> {
   const groups = new Map<string, Word[]>();
