@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/screen";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTimeout } from "@/hooks/useTimeout";
 import type { SessionState } from "@/stores/sessionStore";
 
 import { AnswerInput } from "./AnswerInput";
@@ -24,13 +25,7 @@ export function FlashRound({ state }: FlashRoundProps): ReactNode {
     result && t(`exercise.announcements.${result}`, { solution: item.solution.text })
   );
 
-  useEffect(() => {
-    if (!result) {
-      return undefined;
-    }
-    const timer = setTimeout(advanceItem, RESULT_DURATIONS_MS[result]);
-    return () => clearTimeout(timer);
-  }, [result, advanceItem]);
+  useTimeout(advanceItem, result ? RESULT_DURATIONS_MS[result] : null);
 
   const score = answeredItems.filter(({ isCorrect }) => isCorrect).length;
   return (

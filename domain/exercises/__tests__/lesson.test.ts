@@ -1,4 +1,4 @@
-import { mergeChanges } from "@/domain/progress";
+import { listTargetIds, mergeChanges } from "@/domain/progress";
 import { course } from "@/services/course";
 
 import { buildLessonSession, replaceListeningItems } from "..";
@@ -8,7 +8,6 @@ import {
   createContext,
   createProgressAt,
   createRecentAnswers,
-  listTargetIds,
   SEEDS,
   setScores,
 } from "./sessionHelpers";

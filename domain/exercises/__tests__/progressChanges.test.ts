@@ -1,4 +1,5 @@
 import {
+  listTargetIds,
   createChanges,
   getHighestOpenChapterId,
   getTargetScore,
@@ -13,7 +14,7 @@ import { listChapterCardTargets } from "../chapterCards";
 import { createFormItem } from "../items/formItems";
 import { createItemContext } from "../items/itemContext";
 import { createWordTextItem } from "../items/wordItems";
-import { createContext, createProgressAt, listTargetIds, NOW, setScores } from "./sessionHelpers";
+import { createContext, createProgressAt, NOW, setScores } from "./sessionHelpers";
 
 const writeContext = { now: NOW, writeId: "write-1" };
 const itemContext = createItemContext(createContext(createProgressAt(1)));

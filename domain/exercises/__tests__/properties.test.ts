@@ -1,4 +1,4 @@
-import { mergeChanges } from "@/domain/progress";
+import { listTargetIds, mergeChanges } from "@/domain/progress";
 import { createReviewCard } from "@/domain/scheduling";
 import { course } from "@/services/course";
 
@@ -14,7 +14,7 @@ import { listChapterCardTargets } from "../chapterCards";
 import { pickCardContent } from "../items/cardItems";
 import { createItemContext } from "../items/itemContext";
 import { listViolations } from "./itemProperties";
-import { createContext, createProgressAt, listTargetIds, NOW, setScores } from "./sessionHelpers";
+import { createContext, createProgressAt, NOW, setScores } from "./sessionHelpers";
 
 const cases = course.chapters
   .filter(({ isComplete }) => isComplete)

@@ -26,10 +26,6 @@ export function setScores(progress, chapterId, targetIds, score) {
   return editChapter(progress, chapterId, { targetScores });
 }
 
-export function listTargetIds(set) {
-  return [...set.wordIds, ...set.formItemIds, ...set.sentenceIds];
-}
-
 export function createRecentAnswers(skill, correctCount, answerCount) {
   return Array.from({ length: answerCount }, (_, index) => ({
     skill,

@@ -1,3 +1,4 @@
+import { listTargetIds } from "@/domain/progress";
 import { course } from "@/services/course";
 
 import {
@@ -9,13 +10,7 @@ import {
   extendFlashSession,
   getFlashRemainingMs,
 } from "..";
-import {
-  countSkills,
-  createContext,
-  createProgressAt,
-  listTargetIds,
-  SEEDS,
-} from "./sessionHelpers";
+import { countSkills, createContext, createProgressAt, SEEDS } from "./sessionHelpers";
 
 function createContextAt(chapterId) {
   return createContext(createProgressAt(chapterId));
