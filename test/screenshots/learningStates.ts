@@ -54,7 +54,7 @@ export const LEARNING_STATES: Record<string, ScreenState> = {
     "/chapter/10/grammar?scenario=class-test",
     (app) =>
       app.page
-        .getByText(app.t("grammar.tags.masculine"), { exact: true })
+        .getByText(app.t("grammar.shortLabels.masculine"), { exact: true })
         .first()
         .scrollIntoViewIfNeeded(),
   ],
