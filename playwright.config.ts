@@ -23,7 +23,7 @@ export default defineConfig({
     { name: "bench", testDir: "test/bench" },
   ],
   webServer: {
-    command: "npx expo start dev --port 8081",
+    command: "npx expo start dev --port 8081 --no-dev --minify",
     url: PREVIEW_URL,
     timeout: 180_000,
     reuseExistingServer: true,

@@ -34,7 +34,6 @@ export function ExerciseSession({ buildSession }: ExerciseSessionProps): ReactNo
   if (newWord) {
     return (
       <IntroductionScreen
-        key={newWord.id}
         wordId={newWord.id}
         fraction={itemIndex / session.items.length}
         onContinue={() => state.dismissIntroduction(newWord.id)}

@@ -18,19 +18,19 @@ export function IntroductionScreen({
 }: IntroductionScreenProps): ReactNode {
   const { t } = useTranslation();
   const word = useServices().course.getWord(wordId);
-  const message = useMascotMessage({ kind: "newWord" });
+  const message = useMascotMessage({ kind: "newWord" }, wordId);
   const footer = (
-    <DoubleTapGuard>
+    <DoubleTapGuard key={wordId}>
       <Button label={t("exercise.gotIt")} onPress={onContinue} />
     </DoubleTapGuard>
   );
 
   return (
-    <Screen header={<SessionHeader fraction={fraction} />} footer={footer}>
+    <Screen header={<SessionHeader fraction={fraction} />} footer={footer} scrollResetKey={wordId}>
       <MascotRow pose={message.pose}>
         <MessageText message={message} />
       </MascotRow>
-      <WordCard word={word} playsOnMount />
+      <WordCard key={wordId} word={word} playsOnMount />
       <ExampleCard word={word} />
     </Screen>
   );

@@ -1,18 +1,18 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Ellipse, Path } from "react-native-svg";
 
 import { Layer, Stroke, Symmetric } from "./Layer";
 import { PALETTE } from "./palette";
 
-export function Shadow(): ReactNode {
+export const Shadow = memo(function Shadow(): ReactNode {
   return (
     <Layer bounds={[46, 212, 148, 20]}>
       <Ellipse cx={120} cy={222} rx={72} ry={8} fill={PALETTE.ink} opacity={0.13} />
     </Layer>
   );
-}
+});
 
-export function Tail(): ReactNode {
+export const Tail = memo(function Tail(): ReactNode {
   return (
     <Layer bounds={[154, 148, 54, 64]}>
       <Path d="M160 208c30 2 48-20 43-50-1-6-7-6-10-1-6 16-12 30-35 31Z" fill={PALETTE.brown} />
@@ -22,9 +22,9 @@ export function Tail(): ReactNode {
       />
     </Layer>
   );
-}
+});
 
-export function Torso(): ReactNode {
+export const Torso = memo(function Torso(): ReactNode {
   return (
     <Layer bounds={[54, 128, 132, 96]}>
       <Symmetric>
@@ -38,9 +38,9 @@ export function Torso(): ReactNode {
       <Ellipse cx={120} cy={190} rx={20} ry={26} fill={PALETTE.creamShade} />
     </Layer>
   );
-}
+});
 
-export function FrontLeg(): ReactNode {
+export const FrontLeg = memo(function FrontLeg(): ReactNode {
   return (
     <Layer bounds={[88, 152, 32, 72]}>
       <Path d="M92 166a12 12 0 0 1 24 0l-1 46H94Z" fill={PALETTE.fur} />
@@ -53,12 +53,12 @@ export function FrontLeg(): ReactNode {
       <Stroke d="M100 215v6M108 215v6" color={PALETTE.creamShadow} width={2} />
     </Layer>
   );
-}
+});
 
-export function Chest(): ReactNode {
+export const Chest = memo(function Chest(): ReactNode {
   return (
     <Layer bounds={[98, 138, 44, 54]}>
       <Path d="M101 140c-1 20 7 38 19 50 12-12 20-30 19-50Z" fill={PALETTE.cream} />
     </Layer>
   );
-}
+});

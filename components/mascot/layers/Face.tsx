@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import type { EyeShape, MouthShape } from "@/domain/mascot";
@@ -6,7 +6,7 @@ import type { EyeShape, MouthShape } from "@/domain/mascot";
 import { Layer, Stroke, Symmetric } from "./Layer";
 import { PALETTE } from "./palette";
 
-export function Head(): ReactNode {
+export const Head = memo(function Head(): ReactNode {
   return (
     <Layer bounds={[62, 38, 116, 106]}>
       <Path
@@ -22,9 +22,9 @@ export function Head(): ReactNode {
       </Symmetric>
     </Layer>
   );
-}
+});
 
-export function Ear(): ReactNode {
+export const Ear = memo(function Ear(): ReactNode {
   return (
     <Layer bounds={[30, 44, 56, 82]}>
       <Path d="M84 50C60 40 37 60 33 94c-2 21 8 33 20 29 15-5 14-34 31-57Z" fill={PALETTE.brown} />
@@ -34,7 +34,7 @@ export function Ear(): ReactNode {
       />
     </Layer>
   );
-}
+});
 
 const EYE_SHAPES: Record<EyeShape, ReactNode> = {
   open: <Ellipse cx={97} cy={89} rx={12} ry={13.5} fill={PALETTE.white} />,
@@ -42,15 +42,15 @@ const EYE_SHAPES: Record<EyeShape, ReactNode> = {
   closed: <Stroke d="M88 90q9 9 18 0" color={PALETTE.ink} width={4} />,
 };
 
-export function Eyes({ shape }: { shape: EyeShape }): ReactNode {
+export const Eyes = memo(function Eyes({ shape }: { shape: EyeShape }): ReactNode {
   return (
     <Layer bounds={[82, 74, 76, 30]}>
       <Symmetric>{EYE_SHAPES[shape]}</Symmetric>
     </Layer>
   );
-}
+});
 
-export function Pupils(): ReactNode {
+export const Pupils = memo(function Pupils(): ReactNode {
   return (
     <Layer bounds={[82, 74, 76, 30]}>
       {[98, 142].map((centerX) => (
@@ -62,15 +62,15 @@ export function Pupils(): ReactNode {
       ))}
     </Layer>
   );
-}
+});
 
-export function Brow(): ReactNode {
+export const Brow = memo(function Brow(): ReactNode {
   return (
     <Layer bounds={[86, 64, 22, 12]}>
       <Rect x={89} y={67.5} width={16} height={5} rx={2.5} fill={PALETTE.brown} />
     </Layer>
   );
-}
+});
 
 const LIPS = <Stroke d="M103 118q8 10 17 0 9 10 17 0M120 111v7" color={PALETTE.ink} width={3} />;
 
@@ -108,7 +108,7 @@ const MOUTH_SHAPES: Record<MouthShape, ReactNode> = {
   ),
 };
 
-export function Muzzle({ shape }: { shape: MouthShape }): ReactNode {
+export const Muzzle = memo(function Muzzle({ shape }: { shape: MouthShape }): ReactNode {
   return (
     <Layer bounds={[70, 94, 100, 56]}>
       {MOUTH_SHAPES[shape]}
@@ -116,4 +116,4 @@ export function Muzzle({ shape }: { shape: MouthShape }): ReactNode {
       <Ellipse cx={116} cy={102.5} rx={4} ry={1.8} fill={PALETTE.white} opacity={0.45} />
     </Layer>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import { Layer, Stroke, Symmetric } from "./Layer";
@@ -30,7 +30,7 @@ function Leaf({ x, y, angle, scale, color }: LeafPlacement & { color: string }):
   );
 }
 
-export function Wreath({ isGolden }: HeadwearProps): ReactNode {
+export const Wreath = memo(function Wreath({ isGolden }: HeadwearProps): ReactNode {
   const outerColor = isGolden ? PALETTE.goldLeaf : PALETTE.leaf;
   const innerColor = isGolden ? PALETTE.gold : PALETTE.leafShadow;
   const stemColor = isGolden ? PALETTE.goldLeafShadow : PALETTE.leafShadow;
@@ -52,9 +52,9 @@ export function Wreath({ isGolden }: HeadwearProps): ReactNode {
       </Symmetric>
     </Layer>
   );
-}
+});
 
-export function Helmet({ isGolden }: HeadwearProps): ReactNode {
+export const Helmet = memo(function Helmet({ isGolden }: HeadwearProps): ReactNode {
   return (
     <Layer bounds={[58, 0, 124, 74]}>
       <Path d="M72 40C74 14 96 2 120 2s46 12 48 38l-26 8H98Z" fill={PALETTE.red} />
@@ -79,4 +79,4 @@ export function Helmet({ isGolden }: HeadwearProps): ReactNode {
       </Symmetric>
     </Layer>
   );
-}
+});
