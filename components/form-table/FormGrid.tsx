@@ -12,16 +12,22 @@ import { formatTags } from "@/locales/formatTags";
 type FormGridProps = { table: FormTable };
 
 const ROW_HEIGHT = 38;
+/** With less screen width than this for each column, the forms are set smaller and closer. */
+const MIN_WIDTH_PER_COLUMN = 125;
 
 /** Laid out by column, so that each column is as wide as its longest form and no form wraps. */
 export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = width < columnTags.length * MIN_WIDTH_PER_COLUMN;
   const shortLabels: Partial<Record<Tag, string>> = t("grammar.shortLabels", {
     returnObjects: true,
   });
-  const headerStyle = [styles.cell, { height: ROW_HEIGHT * fontScale }];
+  const headerStyle = [
+    styles.cell,
+    { height: ROW_HEIGHT * fontScale, paddingRight: isNarrow ? SPACING.sm : SPACING.md },
+  ];
   const cellStyle = [headerStyle, { borderTopWidth: 1, borderColor: colors.divider }];
 
   return (
@@ -57,7 +63,10 @@ export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactN
             const form = cells[columnIndex];
             return (
               <View key={tags.join()} style={cellStyle}>
-                <Text aria-label={`${formatTags(tags, i18n)}: ${form?.spellings[0] ?? "–"}`}>
+                <Text
+                  variant={isNarrow ? "callout" : "body"}
+                  aria-label={`${formatTags(tags, i18n)}: ${form?.spellings[0] ?? "–"}`}
+                >
                   {form?.stem ?? "–"}
                   <Span font="bold" color="primary">
                     {form?.ending}
@@ -75,5 +84,5 @@ export function FormGrid({ table: { columnTags, rows } }: FormGridProps): ReactN
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   column: { flexGrow: 1 },
-  cell: { justifyContent: "center", paddingRight: SPACING.md },
+  cell: { justifyContent: "center" },
 });
