@@ -19,6 +19,7 @@ export function registerBrowserPreview(deviceServices: Services): void {
     return;
   }
 
+  window.addEventListener("unhandledrejection", ignoreInterruptedPlayback);
   const services: Services = {
     ...deviceServices,
     dialogs: {
@@ -32,4 +33,16 @@ export function registerBrowserPreview(deviceServices: Services): void {
     TabNavigator: BrowserTabNavigator,
     TimePicker: BrowserTimePicker,
   });
+}
+
+/** In a browser, expo-audio leaves the rejection unhandled when a clip replaces one that is loading. */
+function ignoreInterruptedPlayback(event: PromiseRejectionEvent): void {
+  const { reason } = event;
+  if (
+    reason instanceof DOMException &&
+    reason.name === "AbortError" &&
+    reason.message.includes("play()")
+  ) {
+    event.preventDefault();
+  }
 }
