@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createFakeDevice } from "@/dev/fakes/fakeDevice";
 
@@ -31,4 +32,27 @@ test("a failed write shows an error, and Retry saves every answer", async () => 
 
   expect(screen.queryByText(/^Not saved yet/)).toBeNull();
   expect((await readStoredProgress(device)).recentAnswers).toHaveLength(3);
+});
+
+test("Retry after a render error keeps the answers that are not saved yet", async () => {
+  const logError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const device = await createFakeDevice({ chapterId: 1 });
+  const hasClip = jest.spyOn(device.audioPlayer, "hasClip");
+  const { progressRepository } = await renderApp(
+    device,
+    "/exercise?kind=lesson&chapterId=1&setId=1.1"
+  );
+  device.storage.failWrites = true;
+  await answerItems(3);
+  hasClip.mockImplementation(() => {
+    throw new Error("hasClip failed");
+  });
+  act(() => router.push("/word/puella"));
+  expect(screen.getByText("Ēheu! I tripped.")).toBeOnTheScreen();
+
+  hasClip.mockReturnValue(true);
+  await pressButton("Retry");
+  logError.mockRestore();
+
+  expect(progressRepository.getProgress().recentAnswers).toHaveLength(3);
 });
